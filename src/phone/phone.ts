@@ -1,0 +1,72 @@
+import type { PhoneEvent, Schedule } from '@/domain/schedule';
+import type { SoundId } from '@/domain/settings';
+import type { Moment } from '@/domain/time';
+
+export type CheckId =
+  | 'notifications'
+  | 'exactAlarms'
+  | 'fullScreen'
+  | 'volume'
+  | 'silentMode'
+  | 'doNotDisturb'
+  | 'battery'
+  /** iOS: AlarmKit's own permission. */
+  | 'alarms'
+  /** Browser: a tap has unlocked audio. */
+  | 'sound'
+  /** Browser: the screen is being kept on. */
+  | 'wakeLock'
+  /** Browser: storage will not be evicted. */
+  | 'storage';
+
+/** One thing that could stop the next ring. */
+export interface Check {
+  readonly id: CheckId;
+  /** While any check is `blocked`, no alarm is shown as set. `unknown`: the system does not say. */
+  readonly state: 'ok' | 'warning' | 'blocked' | 'unknown';
+}
+
+export interface Report extends Moment {
+  /** All that have not been acknowledged. */
+  readonly events: readonly PhoneEvent[];
+  /** What the player holds now. */
+  readonly schedule: Schedule | null;
+  /** Those that apply to this platform. */
+  readonly checks: readonly Check[];
+}
+
+/** What the engine needs: a clock and a player. */
+export interface Alarms {
+  /** Plays up to the present and reports. Never calls the listeners. */
+  read(): Report;
+  /**
+   * Hands over the whole schedule. The player takes it, and any sound starts or stops, before this returns.
+   * Resolves true once the system has accepted it, or false if the player refused it as stale; rejects on failure.
+   */
+  arm(schedule: Schedule): Promise<boolean>;
+  /** Calls back whenever a report may have changed: a cue, a ring, the app coming forward, a zone, a check, another tab. */
+  subscribe(listener: () => void): () => void;
+}
+
+/** Which sound settings this platform can honour while the app is closed. */
+export interface Abilities {
+  readonly rampUp: boolean;
+  readonly vibration: boolean;
+  readonly minVolume: boolean;
+  /** False in a browser, where a page must stay open. */
+  readonly ringsWhenClosed: boolean;
+}
+
+export interface Phone extends Alarms {
+  readonly abilities: Abilities;
+  /** The present time and zone, with no side effect. */
+  moment(): Moment;
+  /** Asks for the permission, or opens the setting, behind a check. Call it straight from a tap. */
+  fix(check: CheckId): Promise<void>;
+  /** Lowers the present ring for some milliseconds, after which it returns by itself. 0 returns it now. */
+  soften(ms: number): void;
+  /** Loops a sound as the alarm would, or stops with null. A ring takes over from it. */
+  preview(sound: SoundId | null): void;
+  /** Ends the present ring without the engine, and records that. Tomorrow stays armed. */
+  giveUp(): void;
+}
