@@ -1,0 +1,124 @@
+// What the phone's events and the passing of time do to the state.
+import { holdsAfterClockWentBack } from './holds';
+import { finished, LONGEST_NIGHT, opened, unanswered } from './morning';
+import { cuesOf, gradeOf } from './open-morning';
+import { TEST_LENGTH } from './phase';
+import type { Plan } from './plan';
+import type { LogChange } from './result';
+import type { Morning, PhoneEvent } from './schedule';
+import type { Decision, State } from './state';
+import { addDays, DAY, HOUR, later, today, type Instant, type LocalDate, type Moment } from './time';
+
+const RESULT_SHOWN_FOR = 6 * HOUR;
+const ZONE_NOTICE_SHOWN_FOR = 2 * DAY;
+
+function endedIfOver(state: State, now: Instant): Decision {
+  const end = state.open && cuesOf(state.open, state.settings).at(-1);
+  return end && end.at <= now ? unanswered(state, end.at) : { state };
+}
+
+/** A schedule that could not be replaced may play a morning that is no longer wanted, or play one again. */
+function isWanted({ plan, holds }: State, { target, day, date }: Morning): boolean {
+  if (plan === null || plan.skips.includes(day) || holds.some((hold) => hold.target === target)) return false;
+  return plan.pause === null || (plan.pause.until !== null && plan.pause.until <= date);
+}
+
+/** Only a jump of the clock can bring a target into an open morning, and that is not the sleeper's fault. */
+function madeRoom(state: State, at: Instant): Decision {
+  const stage = state.open?.stage;
+  return stage?.kind === 'confirming'
+    ? finished(state, at, gradeOf(stage.rangMs, stage.doneMs))
+    : unanswered(state, at);
+}
+
+function clockChanged(state: State, now: Instant, shiftMs: number): Decision {
+  const moved = (instant: Instant | null): Instant | null =>
+    instant === null ? null : later(instant, shiftMs);
+  const shifted: State = {
+    ...state,
+    open: state.open && { ...state.open, base: later(state.open.base, shiftMs) },
+    testAt: moved(state.testAt),
+    wentToBedAt: moved(state.wentToBedAt),
+  };
+  if (shiftMs > 0) return { state: shifted };
+  const erased = state.unseen?.result.outcome === 'missed' && state.unseen.result.target > now;
+  return {
+    state: {
+      ...shifted,
+      holds: holdsAfterClockWentBack(state.holds, now),
+      unseen: erased ? null : state.unseen,
+    },
+    log: [{ kind: 'eraseMissedAfter', instant: now }],
+  };
+}
+
+function withoutPast(plan: Plan, date: LocalDate): Plan {
+  // Two days of slack, for a flight west over the date line.
+  const oldest = addDays(date, -2);
+  const until = plan.pause?.until ?? null;
+  return {
+    ...plan,
+    pause: until !== null && until <= date ? null : plan.pause,
+    skips: plan.skips.filter((day) => day >= oldest),
+    oneOff: plan.oneOff !== null && plan.oneOff.day >= oldest ? plan.oneOff : null,
+  };
+}
+
+function inPresentZone(state: State, { now, zone }: Moment): State {
+  const { lastZone, zoneNotice, plan } = state;
+  const offsetMin = zone.offsetAt(now);
+  const kept = zoneNotice !== null && now < zoneNotice.at + ZONE_NOTICE_SHOWN_FOR ? zoneNotice : null;
+  const moved =
+    plan !== null && lastZone !== null && lastZone.id !== zone.id && lastZone.offsetMin !== offsetMin;
+  return {
+    ...state,
+    lastZone: { id: zone.id, offsetMin },
+    zoneNotice: moved ? { shiftMin: offsetMin - lastZone.offsetMin, at: now } : kept,
+  };
+}
+
+function tidied(state: State, moment: Moment): State {
+  const { plan, unseen, testAt, wentToBedAt } = state;
+  const { now } = moment;
+  return {
+    ...inPresentZone(state, moment),
+    plan: plan && withoutPast(plan, today(moment)),
+    unseen: unseen && (unseen.gain === 'completed' || now < unseen.at + RESULT_SHOWN_FOR) ? unseen : null,
+    testAt: testAt !== null && now < testAt + TEST_LENGTH ? testAt : null,
+    wentToBedAt: wentToBedAt !== null && now < wentToBedAt + LONGEST_NIGHT ? wentToBedAt : null,
+  };
+}
+
+/** Applies each event once, in order, and then the present time. Running it twice changes nothing. */
+export function catchUp(before: State, events: readonly PhoneEvent[], moment: Moment): Decision {
+  let state = before;
+  const log: LogChange[] = [];
+  const take = (decision: Decision): void => {
+    state = decision.state;
+    log.push(...(decision.log ?? []));
+  };
+
+  for (const event of [...events].sort((a, b) => a.number - b.number)) {
+    if (event.number <= state.lastEvent) continue;
+    state = { ...state, lastEvent: event.number };
+    if (event.kind === 'clockChanged') {
+      take(endedIfOver(state, later(event.at, -event.shiftMs)));
+      take(clockChanged(state, event.at, event.shiftMs));
+      continue;
+    }
+    take(endedIfOver(state, event.at));
+    if (event.kind === 'gaveUp') {
+      take(unanswered({ ...state, testAt: null }, event.at, { gaveUp: true }));
+    } else if (isWanted(state, event.morning) && (event.kind === 'rang' || state.promised)) {
+      take(madeRoom(state, event.at));
+      state = opened(state, event.morning, {
+        kind: 'waking',
+        rangMs: event.at - event.morning.target,
+        snoozedMs: null,
+      });
+      if (event.kind === 'passed') take(unanswered(state, event.at, { rangMs: null }));
+    }
+  }
+  take(endedIfOver(state, moment.now));
+  return { state: tidied(state, moment), log };
+}
