@@ -1,0 +1,85 @@
+import { TestLife } from '../../tools/simulate/test-life';
+
+const answered = () => new Promise(setImmediate);
+
+test('check 4: the alarm rings on a locked phone with the app dead, and only the task stops it', () => {
+  const life = new TestLife();
+  life.killApp();
+  expect(life.at('2027-02-02T09:44:59').phone.sounding).toBe(false);
+  expect(life.at('2027-02-02T09:45').phone.sounding).toBe(true);
+  expect(life.at('2027-02-02T09:50').app.phase.kind).toBe('ringing');
+  expect(life.act({ type: 'pause', until: null })).toBe(false);
+  expect(life.phone.sounding).toBe(true);
+  life.act({ type: 'finishTask' });
+  expect(life.phone.sounding).toBe(false);
+});
+
+test('check 11: after a restart the alarm fires on time without the app being opened', () => {
+  const life = new TestLife();
+  life.at('2027-02-02T03:00').powerOff();
+  life.at('2027-02-02T03:02').phone.powerOn();
+  expect(life.at('2027-02-02T09:46').rings).toEqual(['2027-02-02T09:45']);
+});
+
+test('running the loop again writes nothing', async () => {
+  const life = new TestLife().wake(3);
+  await answered();
+  const { bytesWritten } = life.disk;
+  const { schedule } = life.phone.state;
+  life.open().refresh();
+  expect(life.disk.bytesWritten).toBe(bytesWritten);
+  expect(life.phone.state.schedule).toBe(schedule);
+});
+
+test('the alarm shows as set only once the system has accepted it', async () => {
+  const life = new TestLife();
+  expect(life.app.alarmSet).toBe(false);
+  await answered();
+  expect(life.app.alarmSet).toBe(true);
+  life.phone.checks = [{ id: 'notifications', state: 'blocked' }];
+  expect(life.app.alarmSet).toBe(false);
+});
+
+test('a failed scheduling call is shown, not hammered, and retried on the next run', async () => {
+  const life = new TestLife();
+  const arm = jest.spyOn(life.phone, 'arm').mockRejectedValue(new Error('refused'));
+  const engine = life.open();
+  engine.act({ type: 'skipNext' });
+  await answered();
+  expect(engine.snapshot).toMatchObject({ alarmSet: false, health: { arm: 'failed' } });
+  expect(arm).toHaveBeenCalledTimes(1);
+
+  arm.mockRestore();
+  engine.refresh();
+  await answered();
+  expect(engine.snapshot).toMatchObject({ alarmSet: true, health: { arm: 'accepted' } });
+  expect(life.at('2027-02-03T09:46').rings).toEqual(['2027-02-03T09:45']);
+});
+
+test('a morning that could not ring is neutral if the app had said that no alarm was set', () => {
+  const life = new TestLife().wake();
+  life.phone.checks = [{ id: 'notifications', state: 'blocked' }];
+  life.open();
+  life.powerOff();
+  expect(life.at('2027-02-03T12:00').outcomes).toEqual(['2027-02-02 success']);
+});
+
+test('the test alarm takes the real path and logs nothing', () => {
+  const life = new TestLife();
+  life.act({ type: 'startTest' });
+  life.killApp();
+  expect(life.at('2027-02-01T15:01').phone.sounding).toBe(true);
+  expect(life.app.phase.kind).toBe('testRinging');
+  expect(life.at('2027-02-01T15:03').phone.sounding).toBe(false);
+  expect(life.at('2027-02-02T09:45').rings).toEqual(['2027-02-01T15:01', '2027-02-02T09:45']);
+  expect(life.outcomes).toEqual([]);
+});
+
+test('giving up outside the app logs the morning and leaves tomorrow armed', () => {
+  const life = new TestLife();
+  life.killApp();
+  life.at('2027-02-02T09:50').phone.giveUp();
+  expect(life.phone.sounding).toBe(false);
+  expect(life.at('2027-02-03T09:45').phone.sounding).toBe(true);
+  expect(life.app.history.all()).toMatchObject([{ outcome: 'missed', gaveUp: true }]);
+});

@@ -1,0 +1,78 @@
+// Shorthand for tests that live a few days through the real engine.
+import type { Action } from '@/domain/actions';
+import { PLAN_DEFAULTS, type PlanInput } from '@/domain/plan';
+import { minuteOfDay, type Instant, type MinuteOfDay } from '@/domain/time';
+import type { Snapshot } from '@/engine/engine';
+import { Life } from './life';
+import { MemoryDisk } from './memory-disk';
+import { SimulatedPhone } from './simulated-phone';
+
+export function minute(time: string): MinuteOfDay {
+  return minuteOfDay(Date.parse(`1970-01-01T${time}Z`) / 60_000);
+}
+
+export function planInput(bed: string, wake: string, goal: string, rest: Partial<PlanInput> = {}): PlanInput {
+  return {
+    ...PLAN_DEFAULTS,
+    startBed: minute(bed),
+    startWake: minute(wake),
+    goalWake: minute(goal),
+    ...rest,
+  };
+}
+
+/** A disk that can be made to refuse every write. */
+export class FillableDisk extends MemoryDisk {
+  full = false;
+  bytesWritten = 0;
+
+  override set(key: string, value: string): void {
+    if (this.full) throw new Error('No space left');
+    this.bytesWritten += key.length + value.length;
+    super.set(key, value);
+  }
+}
+
+/** Times are in UTC, such as 2027-02-02T09:45. It begins on Monday 1 February 2027, with step 1 at 09:45. */
+export class TestLife extends Life {
+  declare readonly disk: FillableDisk;
+
+  constructor(rest: Partial<PlanInput> = {}, zone = 'UTC') {
+    super(new SimulatedPhone(Date.parse('2027-02-01T15:00Z') as Instant, zone), new FillableDisk());
+    this.act({ type: 'savePlan', input: planInput('02:00', '10:00', '07:00', rest) });
+  }
+
+  get app(): Snapshot {
+    return this.open().snapshot;
+  }
+
+  get outcomes(): string[] {
+    return this.app.history.all().map(({ date, outcome }) => `${date} ${outcome}`);
+  }
+
+  get rings(): string[] {
+    return this.phone.heard
+      .filter(({ kind }) => kind === 'ring')
+      .map(({ at }) => new Date(at).toISOString().slice(0, 16));
+  }
+
+  at(time: string): this {
+    this.phone.runTo(Date.parse(`${time}Z`) as Instant);
+    return this;
+  }
+
+  act(action: Action): boolean {
+    return this.open().act(action);
+  }
+
+  /** Does the task a minute after each of the next targets. */
+  wake(mornings = 1): this {
+    for (let done = 0; done < mornings; done++) {
+      const { next } = this.app;
+      if (next === null) throw new Error('No alarm is set');
+      this.phone.runTo((next.target + 60_000) as Instant);
+      this.act({ type: 'finishTask' });
+    }
+    return this;
+  }
+}
