@@ -59,14 +59,13 @@ export interface Abilities {
 
 export interface Phone extends Alarms {
   readonly abilities: Abilities;
-  /** The present time and zone, with no side effect. */
-  moment(): Moment;
   /** Asks for the permission, or opens the setting, behind a check. Call it straight from a tap. */
   fix(check: CheckId): Promise<void>;
   /** Lowers the present ring for some milliseconds, after which it returns by itself. 0 returns it now. */
   soften(ms: number): void;
   /** Loops a sound as the alarm would, or stops with null. A ring takes over from it. */
   preview(sound: SoundId | null): void;
+  keepAwake(on: boolean): void;
   /** Ends the present ring without the engine, and records that. Tomorrow stays armed. */
   giveUp(): void;
 }

@@ -33,7 +33,7 @@ const instant = whole<Instant>({ min: 0, max: Date.UTC(9999, 0) });
 const elapsedMs = whole({ min: -36500 * DAY, max: 36500 * DAY });
 const minutes = whole({ min: -2880, max: 2880 });
 const minuteOfDay = whole<MinuteOfDay>({ min: 0, max: 1439 });
-const localDate = v.custom<LocalDate>((value) => typeof value === 'string' && isLocalDate(value));
+export const localDate = v.custom<LocalDate>((value) => typeof value === 'string' && isLocalDate(value));
 const text = (maxLength: number): Schema<string> => v.pipe(v.string(), v.nonEmpty(), v.maxLength(maxLength));
 
 export const planSchema: Schema<Plan> = v.pipe(

@@ -1,6 +1,7 @@
 import type { ScheduleTexts } from '@/domain/schedule';
 import { Engine } from '@/engine/engine';
-import { MemoryDisk } from './memory-disk';
+import type { Disk } from '@/storage/disk';
+import type { MemoryDisk } from './memory-disk';
 import type { SimulatedPhone } from './simulated-phone';
 
 /** A simulated phone shows nothing. */
@@ -22,12 +23,12 @@ export const NO_TEXTS: ScheduleTexts = {
 };
 
 /** The real engine and storage, installed on a simulated phone. */
-export class Life {
+export class Life<Storage extends Disk = MemoryDisk> {
   private engine: Engine | null = null;
 
   constructor(
     readonly phone: SimulatedPhone,
-    readonly disk: MemoryDisk = new MemoryDisk(),
+    readonly disk: Storage,
   ) {}
 
   /** Launches the app, or brings it forward. */

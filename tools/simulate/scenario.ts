@@ -15,6 +15,7 @@ import {
 } from '@/domain/time';
 import { nextMorning, nextReminder } from '@/domain/upcoming';
 import { Life } from './life';
+import { MemoryDisk } from './memory-disk';
 import { SimulatedPhone, type Player } from './simulated-phone';
 
 type SleeperStep =
@@ -131,7 +132,7 @@ export async function playScenario(
   player?: Player,
 ): Promise<{ looks: Look[]; life: Life }> {
   const start = steps[0] === undefined ? (0 as Instant) : instantFrom(steps[0].at);
-  const life = new Life(new SimulatedPhone(start, zone, player));
+  const life = new Life(new SimulatedPhone(start, zone, player), new MemoryDisk());
   const looks: Look[] = [];
   const refused: string[] = [];
   for (const step of steps) {

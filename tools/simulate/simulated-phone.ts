@@ -1,6 +1,6 @@
 import type { Schedule } from '@/domain/schedule';
 import { later, type Instant, type Zone } from '@/domain/time';
-import { intlZone } from '@/phone/intl-zone';
+import { intlZone } from './intl-zone';
 import type { Alarms, Check, Report } from '@/phone/phone';
 import {
   arm,

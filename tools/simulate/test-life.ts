@@ -34,9 +34,7 @@ export class FillableDisk extends MemoryDisk {
 }
 
 /** Times are in UTC, such as 2027-02-02T09:45. It begins on Monday 1 February 2027, with step 1 at 09:45. */
-export class TestLife extends Life {
-  declare readonly disk: FillableDisk;
-
+export class TestLife extends Life<FillableDisk> {
   constructor(rest: Partial<PlanInput> = {}, zone = 'UTC') {
     super(new SimulatedPhone(Date.parse('2027-02-01T15:00Z') as Instant, zone), new FillableDisk());
     this.act({ type: 'savePlan', input: planInput('02:00', '10:00', '07:00', rest) });

@@ -1,0 +1,60 @@
+import { LocaleProvider, Stack } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import type { Instant } from '@/domain/time';
+import { useApp } from '@/engine/app';
+import { loadScreens } from '@/features/lazy';
+import { ConfirmScreen } from '@/features/morning/confirm-screen';
+import { ResultScreen } from '@/features/morning/result-screen';
+import { WelcomeScreen } from '@/features/onboarding/welcome-screen';
+import { RingScreen, TestRingScreen } from '@/features/ringing/ring-screen';
+import { TaskScreen } from '@/features/tasks/task-screen';
+import { AppBanners } from '@/features/warnings/app-banners';
+import { rightToLeft, translationLoaded } from '@/i18n';
+import { Stage } from '@/ui/stage';
+import { useTheme } from '@/ui/theme';
+
+export { CrashScreen as ErrorBoundary } from '@/features/fallbacks/crash-screen';
+
+/** Home lies under any screen that a link or a reload opens. */
+export const unstable_settings = { anchor: 'index' };
+
+/** These follow from the state and are not routes, so no Back, link or reload can get round a ring. */
+function useCover(): ReactNode {
+  const { phase, state } = useApp();
+  const [closedPrompt, setClosedPrompt] = useState<Instant | null>(null);
+  if (phase.kind === 'ringing' || phase.kind === 'snoozed')
+    return <RingScreen key={phase.morning.target} phase={phase} TaskScreen={TaskScreen} />;
+  if (phase.kind === 'testRinging') return <TestRingScreen />;
+  if (phase.kind === 'confirmPrompt' && phase.until !== closedPrompt) {
+    return <ConfirmScreen until={phase.until} onClose={() => setClosedPrompt(phase.until)} />;
+  }
+  if (state.unseen !== null && state.plan !== null)
+    return <ResultScreen unseen={state.unseen} plan={state.plan} />;
+  return state.noticeAccepted || state.plan !== null ? null : <WelcomeScreen />;
+}
+
+function Covering({ children }: { readonly children: ReactNode }): ReactNode {
+  return (
+    <Stage banners={<AppBanners />} cover={useCover()}>
+      {children}
+    </Stage>
+  );
+}
+
+export default function Layout(): ReactNode {
+  const { ground } = useTheme();
+  const [ready, setReady] = useState(translationLoaded === null);
+  useEffect(() => {
+    void translationLoaded?.then(() => setReady(true));
+    // A screen that needs it will try again, and report a failure then.
+    requestAnimationFrame(() => setTimeout(() => loadScreens().catch(() => {})));
+  }, []);
+  if (!ready) return null;
+  return (
+    <LocaleProvider direction={rightToLeft ? 'rtl' : 'ltr'}>
+      <Covering>
+        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }} />
+      </Covering>
+    </LocaleProvider>
+  );
+}

@@ -1,0 +1,1 @@
+export { AlreadyUpScreen as default } from '@/features/tasks/already-up-screen';

@@ -1,0 +1,3 @@
+import { lazy } from '@/features/lazy';
+
+export default lazy('FreeDaysScreen');

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { act, useApp } from '@/engine/app';
+import { t } from '@/i18n';
+import { formatWhen } from '@/i18n/format';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { CheckList } from './check-list';
+
+export function AlarmCheckScreen(): ReactNode {
+  const app = useApp();
+  const { next, alarmSet, state } = app;
+  const testing = state.testAt !== null;
+  const footer = (
+    <Button
+      kind={testing ? 'quiet' : 'primary'}
+      label={t(testing ? 'check.cancelTest' : 'check.test')}
+      disabled={state.open !== null}
+      onPress={() => act({ type: testing ? 'stopTest' : 'startTest' })}
+    />
+  );
+  return (
+    <Screen title={t('check.title')} footer={footer}>
+      {next === null && <Notice text={t('check.nothing')} />}
+      {next !== null && alarmSet && (
+        <Notice tone="good" icon="bell" text={t('check.ready', { when: formatWhen(next.target, app) })} />
+      )}
+      {next !== null && !alarmSet && <Notice tone="bad" text={t('check.notReady')} />}
+      {testing && <Notice tone="good" icon="clock" text={t('check.testPending')} />}
+      <CheckList checks={app.checks} />
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { useApp } from '@/engine/app';
+import { t } from '@/i18n';
+import { phone } from '@/phone';
+import type { CheckId } from '@/phone/phone';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { CheckList } from './check-list';
+
+const PERMISSIONS: readonly CheckId[] = ['alarms', 'notifications', 'exactAlarms', 'fullScreen'];
+
+export function PermissionsScreen(): ReactNode {
+  const { checks } = useApp();
+  const inBrowser = !phone.abilities.ringsWhenClosed;
+  // There is a plan to lose now, and most browsers answer this without asking anyone.
+  useEffect(() => {
+    if (inBrowser) void phone.fix('storage');
+  }, [inBrowser]);
+  return (
+    <Screen
+      title={t('permissions.title')}
+      onBack={null}
+      footer={<Button label={t('permissions.continue')} onPress={() => router.dismissTo('/')} />}
+    >
+      {inBrowser && <Notice icon="moon" text={t('permissions.browser')} />}
+      <Text colour="muted">{t('permissions.intro')}</Text>
+      <CheckList checks={checks.filter(({ id }) => PERMISSIONS.includes(id))} />
+    </Screen>
+  );
+}

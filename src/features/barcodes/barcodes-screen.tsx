@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { isBarcodeInUse } from '@/domain/actions';
+import { formatName } from '@/domain/barcode';
+import { BARCODE_LIMITS, type SavedBarcode } from '@/domain/state';
+import { act, useApp } from '@/engine/app';
+import { t } from '@/i18n';
+import { Column, layout, Line } from '@/ui/box';
+import { Button, IconButton } from '@/ui/button';
+import { Question } from '@/ui/dialog';
+import { Icon } from '@/ui/icon';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { Label, Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+
+export function BarcodesScreen(): ReactNode {
+  const { state } = useApp();
+  const [doomed, setDoomed] = useState<SavedBarcode | null>(null);
+  const locked = state.open !== null;
+  const full = state.barcodes.length >= BARCODE_LIMITS.count;
+  const add = (
+    <Button
+      icon="plus"
+      label={t('barcodes.add')}
+      disabled={locked || full}
+      onPress={() => router.push('/barcodes/add')}
+    />
+  );
+  return (
+    <Screen title={t('barcodes.title')} footer={add}>
+      {locked && <Notice text={t('common.locked')} />}
+      {full && <Notice text={t('barcodes.full', { limit: BARCODE_LIMITS.count })} />}
+      {state.barcodes.length === 0 && (
+        <Column centred style={[layout.grow, { justifyContent: 'center' }]}>
+          <Icon name="barcode" colour="dawn" points={64} />
+          <Text variant="heading">{t('barcodes.emptyTitle')}</Text>
+          <Text centred colour="muted">
+            {t('barcodes.intro')}
+          </Text>
+        </Column>
+      )}
+      {state.barcodes.map((code) => {
+        const inUse = isBarcodeInUse(state, code.id);
+        const format = formatName(code);
+        return (
+          <Section key={code.id}>
+            <Line>
+              <Icon name="barcode" colour={inUse ? 'dawn' : 'muted'} />
+              <Label label={code.label} hint={inUse ? t('barcodes.inUse', { format }) : format} />
+              <IconButton
+                icon="trash"
+                label={t('barcodes.deleteOne', { name: code.label })}
+                disabled={locked || inUse}
+                onPress={() => setDoomed(code)}
+              />
+            </Line>
+          </Section>
+        );
+      })}
+      {doomed && (
+        <Question
+          danger
+          title={t('barcodes.deleteTitle', { name: doomed.label })}
+          yes={t('common.delete')}
+          onYes={() => act({ type: 'deleteBarcode', id: doomed.id })}
+          onClose={() => setDoomed(null)}
+        />
+      )}
+    </Screen>
+  );
+}

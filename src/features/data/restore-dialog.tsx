@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { presentStep, totalSteps } from '@/domain/plan';
+import { t } from '@/i18n';
+import { formatDate, formatTime } from '@/i18n/format';
+import type { Backup } from '@/storage/backup';
+import { Column } from '@/ui/box';
+import { Question } from '@/ui/dialog';
+import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+
+interface Props {
+  readonly backup: Backup;
+  readonly onRestore: () => void;
+  readonly onClose: () => void;
+}
+
+export function RestoreDialog({
+  backup: { madeOn, plan, results, barcodes },
+  onRestore,
+  onClose,
+}: Props): ReactNode {
+  return (
+    <Question
+      title={t('data.previewTitle')}
+      yes={t('data.previewConfirm')}
+      onYes={onRestore}
+      onClose={onClose}
+    >
+      <Column gap="xs">
+        <Text variant="strong">
+          {plan === null
+            ? t('home.emptyTitle')
+            : t('data.previewPlan', {
+                step: plan.currentStep + 1,
+                total: totalSteps(plan),
+                time: formatTime(presentStep(plan).wakeMin),
+              })}
+        </Text>
+        <Text>{t('data.previewCounts', { mornings: results.length, barcodes: barcodes.length })}</Text>
+        <Text colour="muted">{t('data.previewMade', { date: formatDate(madeOn, 'full') })}</Text>
+      </Column>
+      <Notice tone="warn" text={t('data.previewReplaces')} />
+    </Question>
+  );
+}

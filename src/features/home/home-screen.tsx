@@ -1,0 +1,120 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { nextNight } from '@/domain/everyday';
+import { dawnOf, presentStep, totalSteps, type Plan } from '@/domain/plan';
+import { MINUTE } from '@/domain/time';
+import { act, useApp } from '@/engine/app';
+import type { Snapshot } from '@/engine/engine';
+import { t } from '@/i18n';
+import { formatDate, formatDuration, formatInstant, formatTime } from '@/i18n/format';
+import { layout, Line } from '@/ui/box';
+import { Button } from '@/ui/button';
+import { DayGuide } from '@/ui/day-guide';
+import { Icon } from '@/ui/icon';
+import { NightBar } from '@/ui/night-bar';
+import { NightTimes } from '@/ui/night-times';
+import { Notice } from '@/ui/notice';
+import { SkyScreen, Title } from '@/ui/screen';
+import { Figure, Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { Destinations } from './destinations';
+
+function alarmStatus({ next, now, alarmSet, checks, health }: Snapshot, plan: Plan): string {
+  if (plan.pause !== null) {
+    return plan.pause.until === null
+      ? t('home.paused')
+      : t('home.pausedUntil', { date: formatDate(plan.pause.until) });
+  }
+  if (next === null) return t('home.notSet');
+  const duration = formatDuration(Math.ceil((next.target - now) / MINUTE));
+  if (!alarmSet) {
+    const onlyATapAway =
+      health.arm !== 'failed' && checks.every(({ id, state }) => state !== 'blocked' || id === 'sound');
+    return onlyATapAway ? t('home.notArmed', { duration }) : t('home.notSet');
+  }
+  const first = t('home.countdown', { duration });
+  if (next.delayMin === 0) return first;
+  return t('common.pair', { first, second: t(next.oneOff ? 'home.oneOff' : 'home.lieIn') });
+}
+
+function Hero({ plan }: { readonly plan: Plan }): ReactNode {
+  const app = useApp();
+  const step = t('home.step', { step: plan.currentStep + 1, total: totalSteps(plan) });
+  return (
+    <>
+      <Title variant="heading">
+        {plan.completed ? t('common.pair', { first: t('home.goalReached'), second: step }) : step}
+      </Title>
+      <NightTimes plan={plan} points={52} />
+      <NightBar plan={plan} shiftMin={presentStep(plan).shiftMin} />
+      <Line gap="s">
+        <Icon name={app.alarmSet && plan.pause === null ? 'bell' : 'bellOff'} points={20} />
+        <Text style={layout.shrink}>{alarmStatus(app, plan)}</Text>
+      </Line>
+    </>
+  );
+}
+
+function Confirmation(): ReactNode {
+  const app = useApp();
+  const { phase } = app;
+  if (phase.kind === 'confirmWait') {
+    return (
+      <Notice
+        icon="clock"
+        tone="good"
+        text={t('home.confirmWait', { time: formatInstant(phase.promptAt, app) })}
+      />
+    );
+  }
+  return (
+    phase.kind === 'confirmPrompt' && (
+      <Button large label={t('confirm.yes')} onPress={() => act({ type: 'confirm' })} />
+    )
+  );
+}
+
+interface Props {
+  /** What needs attention now. */
+  readonly notices: ReactNode;
+  /** Ways into other features. */
+  readonly rows: ReactNode;
+}
+
+export function HomeScreen({ notices, rows }: Props): ReactNode {
+  const app = useApp();
+  const { plan } = app.state;
+  const edit = (): void => router.push('/plan/edit');
+  if (plan === null) {
+    return (
+      <SkyScreen tall dawn={0} hero={<Title centred>{t('home.emptyTitle')}</Title>} footer={<Destinations />}>
+        <Text centred colour="muted">
+          {t('home.emptyBody')}
+        </Text>
+        <Button label={t('home.create')} onPress={edit} />
+      </SkyScreen>
+    );
+  }
+  const night = nextNight(app.state, app);
+  return (
+    <SkyScreen dawn={dawnOf(plan)} hero={<Hero plan={plan} />} footer={<Destinations />}>
+      <Confirmation />
+      {notices}
+      <Line wrap gap="l" style={layout.spread}>
+        <Figure label={t('home.streak')} value={String(app.history.tally.streak)} />
+        {!plan.completed && (
+          <Figure
+            label={t(plan.staying ? 'home.staying' : 'home.successes')}
+            value={`${plan.successesInStep}/${plan.successesPerStep}`}
+          />
+        )}
+        <Figure label={t('home.goal')} value={formatTime(plan.goalWake)} />
+      </Line>
+      {plan.completed && app.state.open === null && (
+        <Button kind="quiet" label={t('home.newGoal')} onPress={edit} />
+      )}
+      {plan.pause === null && <DayGuide bedMin={night?.bed.minute ?? presentStep(plan).bedMin} />}
+      <Section>{rows}</Section>
+    </SkyScreen>
+  );
+}

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { act } from '@/engine/app';
+import { saveBackup } from '@/engine/save-backup';
+import { t } from '@/i18n';
+import { Button } from '@/ui/button';
+import { Question } from '@/ui/dialog';
+import { Notice } from '@/ui/notice';
+
+export function DeleteDialog({ onClose }: { readonly onClose: () => void }): ReactNode {
+  const [failed, setFailed] = useState(false);
+  const remove = (): void => {
+    if (act({ type: 'deletePlan' })) router.dismissTo('/');
+  };
+  return (
+    <Question
+      danger
+      title={t('plan.deleteTitle')}
+      body={t('plan.deleteBody')}
+      yes={t('common.delete')}
+      onYes={remove}
+      onClose={onClose}
+    >
+      {failed && <Notice tone="bad" text={t('data.shareFailed')} />}
+      <Button
+        kind="quiet"
+        icon="save"
+        label={t('plan.backupFirst')}
+        onPress={() => saveBackup().catch(() => setFailed(true))}
+      />
+    </Question>
+  );
+}

@@ -1,0 +1,71 @@
+// From what the form holds to what the rules take, and back from their problems to words.
+import {
+  goalProblem,
+  PLAN_DEFAULTS,
+  SHIFT_RANGE,
+  shiftOf,
+  sleepOf,
+  sleepProblem,
+  type Plan,
+  type PlanInput,
+} from '@/domain/plan';
+import { minuteOfDay, type MinuteOfDay } from '@/domain/time';
+import { readPlanTimes, type PlanTimes } from '@/domain/typed-time';
+import { t } from '@/i18n';
+import { uses24HourClock } from '@/i18n/device';
+import { formatDuration, formatTime, timeError } from '@/i18n/format';
+
+export type FormValues = PlanTimes<string> & {
+  successesPerStep: number;
+  reminderLeadMin: PlanInput['reminderLeadMin'];
+};
+
+export const TIME_FIELDS = ['startBed', 'startWake', 'goalWake'] as const;
+
+export const EXAMPLES: PlanTimes<MinuteOfDay> = {
+  startBed: minuteOfDay(90),
+  startWake: minuteOfDay(570),
+  goalWake: minuteOfDay(420),
+};
+
+export function valuesOf(plan: Plan | null): FormValues {
+  const text = (name: keyof PlanTimes<string>): string =>
+    plan === null ? '' : formatTime(plan[name]).replace('\u00a0', ' ');
+  const { successesPerStep, reminderLeadMin } = plan ?? PLAN_DEFAULTS;
+  return {
+    startBed: text('startBed'),
+    startWake: text('startWake'),
+    goalWake: text('goalWake'),
+    successesPerStep,
+    reminderLeadMin,
+  };
+}
+
+interface FormReading {
+  readonly times: PlanTimes<MinuteOfDay | null>;
+  readonly errors: Partial<PlanTimes<string>>;
+  /** Null while there is any error. */
+  readonly input: PlanInput | null;
+}
+
+export function readForm(values: FormValues): FormReading {
+  const times = readPlanTimes(values, uses24HourClock());
+  const { startBed, startWake, goalWake } = times;
+  const errors: Partial<PlanTimes<string>> = {};
+  for (const name of TIME_FIELDS)
+    if (times[name] === null) errors[name] = timeError(values[name], EXAMPLES[name]);
+  if (startBed !== null && startWake !== null) {
+    const problem = sleepProblem({ startBed, startWake });
+    if (problem !== null)
+      errors.startBed = t(`form.${problem}`, { sleep: formatDuration(sleepOf({ startBed, startWake })) });
+  }
+  if (goalWake !== null && startWake !== null) {
+    const problem = goalProblem({ startWake, goalWake });
+    const shift = formatDuration(shiftOf({ startWake, goalWake }));
+    const time = formatTime(minuteOfDay(startWake - SHIFT_RANGE.max));
+    if (problem !== null) errors.goalWake = t(`form.${problem}`, { shift, time });
+  }
+  const valid =
+    startBed !== null && startWake !== null && goalWake !== null && Object.keys(errors).length === 0;
+  return { times, errors, input: valid ? { ...values, startBed, startWake, goalWake } : null };
+}

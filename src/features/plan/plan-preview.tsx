@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { presentStep, shiftOf, SHORT_SLEEP_MIN, sleepOf, totalSteps, type PlanInput } from '@/domain/plan';
+import { savePlan } from '@/domain/plan-actions';
+import { nextAlarm } from '@/domain/state';
+import { earliestFinish } from '@/domain/story';
+import { today } from '@/domain/time';
+import { useApp } from '@/engine/app';
+import { t } from '@/i18n';
+import { formatDate, formatDuration, formatTime, formatWhen } from '@/i18n/format';
+import { Column } from '@/ui/box';
+import { Toggle } from '@/ui/controls';
+import { NightBar } from '@/ui/night-bar';
+import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+
+interface Props {
+  readonly input: PlanInput | null;
+  readonly startTomorrow: boolean;
+  readonly onStartTomorrow: (startTomorrow: boolean) => void;
+}
+
+/** Tries the save on a copy of the state, so that it shows exactly what would happen. */
+export function PlanPreview({ input, startTomorrow, onStartTomorrow }: Props): ReactNode {
+  const app = useApp();
+  const saved = input && savePlan(app.state, input, startTomorrow, app);
+  const asItComes = input && savePlan(app.state, input, false, app);
+  if (!saved?.plan || asItComes === null) return <Text colour="muted">{t('form.previewEmpty')}</Text>;
+  const { plan } = saved;
+  const step = presentStep(plan);
+  const next = nextAlarm(saved, app);
+  const finish = earliestFinish(saved, app);
+  return (
+    <Column aria-live="polite">
+      <Text variant="figure">{t('form.steps', { count: totalSteps(plan) })}</Text>
+      <Column gap="xs">
+        {[step.shiftMin, (step.shiftMin + shiftOf(plan)) / 2, shiftOf(plan)].map((shiftMin, index) => (
+          <NightBar key={index} plan={plan} shiftMin={shiftMin} faint={index > 0} />
+        ))}
+      </Column>
+      <Column gap="xs">
+        <Text variant="strong">
+          {t('form.stepTimes', {
+            step: plan.currentStep + 1,
+            bed: formatTime(step.bedMin),
+            wake: formatTime(step.wakeMin),
+          })}
+        </Text>
+        <Text colour="muted">
+          {next === null
+            ? t('home.notSet')
+            : t(app.state.plan ? 'form.nextAlarm' : 'form.firstAlarm', {
+                when: formatWhen(next.target, app),
+              })}
+        </Text>
+        {finish !== null && <Text colour="muted">{t('form.finish', { date: formatDate(finish) })}</Text>}
+      </Column>
+      {nextAlarm(asItComes, app)?.date === today(app) && (
+        <Toggle label={t('form.startTomorrow')} value={startTomorrow} onChange={onStartTomorrow} />
+      )}
+      {sleepOf(plan) < SHORT_SLEEP_MIN && (
+        <Notice icon="moon" text={t('form.shortSleep', { sleep: formatDuration(sleepOf(plan)) })} />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { sleepOf, stepAt } from '@/domain/plan';
+import { act, useApp } from '@/engine/app';
+import { t } from '@/i18n';
+import { formatDate, formatDuration, formatTime, formatWeekday } from '@/i18n/format';
+import { layout, Line } from '@/ui/box';
+import { Button } from '@/ui/button';
+import { Toggle } from '@/ui/controls';
+import { Question } from '@/ui/dialog';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { Row, Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { DeleteDialog } from './delete-dialog';
+import { PauseDialog } from './pause-dialog';
+import { Staircase } from './staircase';
+
+export function PlanScreen(): ReactNode {
+  const { plan, open } = useApp().state;
+  const [dialog, setDialog] = useState<'pause' | 'stepBack' | 'delete' | null>(null);
+  const close = (): void => setDialog(null);
+  const edit = (): void => router.push('/plan/edit');
+  const disabled = open !== null;
+  if (plan === null) {
+    return (
+      <Screen title={t('plan.title')}>
+        <Text colour="muted">{t('home.emptyBody')}</Text>
+        <Button label={t('home.create')} onPress={edit} />
+      </Screen>
+    );
+  }
+  const { pause, freeDays } = plan;
+  const footer = (
+    <Line gap="s" wrap>
+      <Button icon="edit" label={t('plan.edit')} disabled={disabled} onPress={edit} style={layout.grow} />
+      <Button
+        kind="quiet"
+        icon={pause ? 'play' : 'pause'}
+        label={t(pause ? 'plan.resume' : 'plan.pause')}
+        disabled={disabled}
+        onPress={() => (pause ? act({ type: 'resume' }) : setDialog('pause'))}
+        style={layout.grow}
+      />
+    </Line>
+  );
+  return (
+    <Screen title={t('plan.title')} footer={footer}>
+      <Text colour="muted">
+        {t('plan.summary', {
+          from: formatTime(plan.startWake),
+          to: formatTime(plan.goalWake),
+          sleep: formatDuration(sleepOf(plan)),
+        })}
+      </Text>
+      {disabled && <Notice text={t('common.locked')} />}
+      {pause && (
+        <Notice
+          icon="pause"
+          text={
+            pause.until === null ? t('home.paused') : t('home.pausedUntil', { date: formatDate(pause.until) })
+          }
+        />
+      )}
+      <Staircase plan={plan} />
+      <Section title={t('plan.pace')}>
+        {!plan.completed && (
+          <Toggle
+            label={t('plan.stay')}
+            hint={t('plan.stayHint')}
+            value={plan.staying}
+            disabled={disabled}
+            onChange={(staying) => act({ type: 'stay', staying })}
+          />
+        )}
+        {plan.currentStep > 0 && (
+          <Row
+            icon="undo"
+            label={t('plan.stepBack')}
+            disabled={disabled}
+            onPress={() => setDialog('stepBack')}
+          />
+        )}
+        <Row
+          icon="calendar"
+          label={t('free.title')}
+          hint={freeDays.map((day) => formatWeekday(day, 'shortWeekday')).join(' · ') || t('common.none')}
+          onPress={() => router.push('/plan/free-days')}
+        />
+      </Section>
+      <Button kind="danger" icon="trash" label={t('plan.delete')} onPress={() => setDialog('delete')} />
+      {dialog === 'pause' && <PauseDialog onClose={close} />}
+      {dialog === 'delete' && <DeleteDialog onClose={close} />}
+      {dialog === 'stepBack' && (
+        <Question
+          title={t('plan.stepBack')}
+          body={t('plan.stepBackBody', { time: formatTime(stepAt(plan, plan.currentStep - 1).wakeMin) })}
+          yes={t('plan.stepBack')}
+          onYes={() => act({ type: 'stepBack' })}
+          onClose={close}
+        />
+      )}
+    </Screen>
+  );
+}

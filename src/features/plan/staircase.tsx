@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { stepsOf, type Plan } from '@/domain/plan';
+import { t } from '@/i18n';
+import { uses24HourClock } from '@/i18n/device';
+import { formatTime } from '@/i18n/format';
+import { layout, Line } from '@/ui/box';
+import { Icon } from '@/ui/icon';
+import { NightBar } from '@/ui/night-bar';
+import { Text } from '@/ui/text';
+import { size, space, useTheme } from '@/ui/theme';
+
+export function Staircase({ plan }: { readonly plan: Plan }): ReactNode {
+  const { surface } = useTheme();
+  return (
+    <View role="list">
+      {stepsOf(plan).map(({ bedMin, wakeMin, shiftMin }, index) => {
+        const current = index === plan.currentStep;
+        const done = index < plan.currentStep || plan.completed;
+        const words = { step: index + 1, bed: formatTime(bedMin), wake: formatTime(wakeMin) };
+        const look = current
+          ? ({ variant: 'strong' } as const)
+          : ({ variant: 'small', colour: 'muted' } as const);
+        return (
+          <Line
+            key={shiftMin}
+            gap="s"
+            wrap
+            accessible
+            role="listitem"
+            aria-label={t(current ? 'plan.stepNow' : done ? 'plan.stepDone' : 'form.stepTimes', words)}
+            style={[styles.step, current && [styles.current, { backgroundColor: surface }]]}
+          >
+            <View style={styles.number}>
+              {done ? <Icon name="check" colour="good" points={16} /> : <Text {...look}>{words.step}</Text>}
+            </View>
+            <Text {...look} style={styles.time}>
+              {words.bed}
+            </Text>
+            <View style={[layout.fill, styles.bar]}>
+              <NightBar plan={plan} shiftMin={shiftMin} faint={!current} />
+            </View>
+            <Text {...look} style={styles.time}>
+              {words.wake}
+            </Text>
+          </Line>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { paddingVertical: space.xs, paddingHorizontal: space.s, marginHorizontal: -space.s },
+  current: { paddingVertical: space.m, borderRadius: size.radius },
+  number: { minWidth: 20 },
+  time: { minWidth: uses24HourClock() ? 46 : 78 },
+  bar: { minWidth: 64 },
+});

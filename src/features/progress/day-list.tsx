@@ -1,0 +1,62 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Result } from '@/domain/result';
+import { wokeMin } from '@/domain/story';
+import { minuteOfDay } from '@/domain/time';
+import { useApp } from '@/engine/app';
+import { t } from '@/i18n';
+import { formatDate, formatTime } from '@/i18n/format';
+import { Column, layout, Line } from '@/ui/box';
+import { Button } from '@/ui/button';
+import { OUTCOME_LOOKS, OutcomeMark, reasonText } from '@/ui/outcome';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+
+const FIRST_PAGE = 7;
+const PAGE = 30;
+
+function Day({ result }: { readonly result: Result }): ReactNode {
+  const { date, outcome, wakeMin, inBedMin } = result;
+  const woke = wokeMin(result);
+  const target = formatTime(wakeMin);
+  const times =
+    woke === null
+      ? t('progress.targetOnly', { target })
+      : t('progress.woke', { woke: formatTime(minuteOfDay(woke)), target });
+  const bed =
+    inBedMin === null ? null : t('progress.inBed', { time: formatTime(minuteOfDay(wakeMin - inBedMin)) });
+  return (
+    <Line accessible role="listitem" style={{ alignItems: 'flex-start' }}>
+      <OutcomeMark outcome={outcome} />
+      <View style={layout.fill}>
+        <Line wrap gap="xs" style={layout.spread}>
+          <Text variant="strong">{formatDate(date)}</Text>
+          <Text variant="small" colour={OUTCOME_LOOKS[outcome].colour}>
+            {t(`outcome.${outcome}`)}
+          </Text>
+        </Line>
+        <Text variant="small">{bed === null ? times : t('common.pair', { first: bed, second: times })}</Text>
+        <Text variant="small" colour="muted">
+          {reasonText(result)}
+        </Text>
+      </View>
+    </Line>
+  );
+}
+
+export function DayList(): ReactNode {
+  const { history } = useApp();
+  const [count, setCount] = useState(FIRST_PAGE);
+  return (
+    <Section title={t('progress.mornings')}>
+      <Column gap="l" role="list">
+        {[...history.last(count)].reverse().map((result, index) => (
+          <Day key={index} result={result} />
+        ))}
+      </Column>
+      {count < history.tally.count && (
+        <Button kind="quiet" label={t('progress.showMore')} onPress={() => setCount(count + PAGE)} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,112 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { consistencyPct } from '@/domain/figures';
+import { presentStep, type Plan } from '@/domain/plan';
+import { minutesGained, projectedFinish, weekendGap } from '@/domain/story';
+import { addDays, today } from '@/domain/time';
+import { useApp } from '@/engine/app';
+import type { Snapshot } from '@/engine/engine';
+import { t } from '@/i18n';
+import { weekInfo } from '@/i18n/device';
+import { formatDate, formatDuration, formatTime } from '@/i18n/format';
+import { Big } from '@/ui/big';
+import { Column, layout, Line } from '@/ui/box';
+import { Icon } from '@/ui/icon';
+import { NightBar } from '@/ui/night-bar';
+import { Screen } from '@/ui/screen';
+import { Figure, Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { useTheme } from '@/ui/theme';
+import { DayList } from './day-list';
+import { Graph } from './graph';
+import { ResultsCalendar } from './results-calendar';
+
+/** Less than this between weekdays and weekends is no gap. */
+const SAME_TIME_MIN = 10;
+
+function outlook(app: Snapshot, plan: Plan): string {
+  const time = formatTime(plan.goalWake);
+  if (plan.completed) return t('progress.finished', { time });
+  if (plan.staying || app.next === null) return t('progress.finishWaiting', { time });
+  const finish = projectedFinish(app.state, app.history, app);
+  return finish === null
+    ? t('progress.finishUnknown', { time })
+    : t('progress.finish', { time, date: formatDate(finish, 'full') });
+}
+
+function weekends(app: Snapshot): string | null {
+  const gap = weekendGap(app.history.since(addDays(today(app), -27)), weekInfo().weekend);
+  if (gap === null) return null;
+  if (Math.abs(gap) < SAME_TIME_MIN) return t('progress.weekendSame');
+  return t(gap > 0 ? 'progress.weekendLater' : 'progress.weekendEarlier', {
+    duration: formatDuration(Math.abs(gap)),
+  });
+}
+
+function Story({ plan }: { readonly plan: Plan }): ReactNode {
+  const app = useApp();
+  return (
+    <Column>
+      <View accessible style={styles.gained}>
+        <Big points={52} color={useTheme().dawn}>
+          {formatDuration(minutesGained(plan))}
+        </Big>
+        <Text colour="muted">{t('progress.gained')}</Text>
+      </View>
+      <NightBar plan={plan} shiftMin={presentStep(plan).shiftMin} />
+      <Text>{outlook(app, plan)}</Text>
+    </Column>
+  );
+}
+
+export function ProgressScreen(): ReactNode {
+  const app = useApp();
+  const { tally } = app.history;
+  if (tally.count === 0) {
+    return (
+      <Screen title={t('progress.title')}>
+        <Column centred style={[layout.grow, styles.empty]}>
+          <Icon name="sun" colour="dawn" points={64} />
+          <Text variant="heading" centred>
+            {t('progress.empty')}
+          </Text>
+          <Text centred colour="muted">
+            {t('progress.emptyHint')}
+          </Text>
+        </Column>
+      </Screen>
+    );
+  }
+  const consistency = consistencyPct(app.history, today(app));
+  const gap = weekends(app);
+  const figures = [
+    [t('home.streak'), String(tally.streak)],
+    [t('progress.best'), String(tally.bestStreak)],
+    [t('progress.consistency'), consistency === null ? '–' : t('common.percent', { value: consistency })],
+    [t('progress.missed'), String(tally.missedCount)],
+  ] as const;
+  return (
+    <Screen title={t('progress.title')}>
+      {app.state.plan && <Story plan={app.state.plan} />}
+      <Section>
+        <Line wrap>
+          {figures.map(([label, value]) => (
+            <View key={label} style={styles.figure}>
+              <Figure label={label} value={value} />
+            </View>
+          ))}
+        </Line>
+        {gap !== null && <Text>{gap}</Text>}
+      </Section>
+      <Graph />
+      <ResultsCalendar />
+      <DayList />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  gained: { alignItems: 'flex-start' },
+  empty: { justifyContent: 'center' },
+  figure: { flexGrow: 1, flexBasis: '45%', alignSelf: 'flex-start' },
+});

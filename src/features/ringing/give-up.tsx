@@ -1,0 +1,25 @@
+import { useState, type ReactNode } from 'react';
+import { act } from '@/engine/app';
+import { t } from '@/i18n';
+import { Button } from '@/ui/button';
+import { Question } from '@/ui/dialog';
+
+export function GiveUp(): ReactNode {
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button kind="plain" label={t('ring.giveUp')} onPress={() => setAsking(true)} />
+      {asking && (
+        <Question
+          danger
+          title={t('ring.giveUpTitle')}
+          body={t('ring.giveUpBody')}
+          yes={t('ring.giveUpConfirm')}
+          no={t('ring.keepGoing')}
+          onYes={() => act({ type: 'giveUp' })}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

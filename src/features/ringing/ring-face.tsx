@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { dawnOf } from '@/domain/plan';
+import { wallTimeAt } from '@/domain/time';
+import { useApp } from '@/engine/app';
+import { t } from '@/i18n';
+import { BigTime } from '@/ui/big';
+import { Column } from '@/ui/box';
+import { Notice } from '@/ui/notice';
+import { SkyScreen, Title } from '@/ui/screen';
+import { Text } from '@/ui/text';
+
+interface Props {
+  readonly title: string;
+  readonly note: string;
+  readonly children: ReactNode;
+}
+
+/** The time on the sky, over a ring's controls. */
+export function RingFace({ title, note, children }: Props): ReactNode {
+  const { now, zone, checks, state } = useApp();
+  const failing = checks
+    .filter((check) => check.state === 'warning' || check.state === 'blocked')
+    .map(({ id }) => id);
+  const muted = failing.some((id) => id === 'volume' || id === 'silentMode' || id === 'doNotDisturb');
+  const hero = (
+    <Column centred gap="xs">
+      <Title variant="heading" centred>
+        {title}
+      </Title>
+      <BigTime minute={wallTimeAt(now, zone).minute} points={84} />
+      <Text centred>{note}</Text>
+    </Column>
+  );
+  return (
+    <SkyScreen tall dawn={0.5 + (state.plan ? dawnOf(state.plan) : 0) / 2} hero={hero}>
+      {failing.includes('sound') && <Notice tone="warn" text={t('ring.tapForSound')} />}
+      {muted && <Notice tone="warn" text={t('ring.muted')} />}
+      {children}
+    </SkyScreen>
+  );
+}

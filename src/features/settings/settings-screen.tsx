@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { SETTING_RANGES, SNOOZE_LENGTHS } from '@/domain/settings';
+import { useApp } from '@/engine/app';
+import { t } from '@/i18n';
+import { formatDuration } from '@/i18n/format';
+import { Choice, Stepper, Toggle } from '@/ui/controls';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { Row, Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { SoundSettings } from './sound-settings';
+import { TaskSettings } from './task-settings';
+import { useSetting } from './use-setting';
+
+export function SettingsScreen(): ReactNode {
+  const { settings, open } = useApp().state;
+  const setting = useSetting();
+  return (
+    <Screen title={t('settings.title')}>
+      {open !== null && <Notice text={t('common.locked')} />}
+      <TaskSettings />
+      <SoundSettings />
+      <Section title={t('settings.snooze')}>
+        <Choice
+          label={t('settings.snoozeMin')}
+          options={SNOOZE_LENGTHS}
+          nameOf={formatDuration}
+          {...setting('snoozeMin')}
+        />
+        <Stepper
+          label={t('settings.maxSnoozes')}
+          range={SETTING_RANGES.maxSnoozes}
+          {...setting('maxSnoozes')}
+        />
+      </Section>
+      <Section title={t('settings.confirmTitle')}>
+        <Toggle
+          label={t('settings.confirm')}
+          hint={t('settings.confirmHint')}
+          {...setting('confirmEnabled')}
+        />
+        {settings.confirmEnabled && (
+          <Stepper
+            label={t('settings.confirmDelay')}
+            range={SETTING_RANGES.confirmDelayMin}
+            format={formatDuration}
+            {...setting('confirmDelayMin')}
+          />
+        )}
+      </Section>
+      <Section>
+        <Row icon="bell" label={t('check.title')} onPress={() => router.push('/alarm-check')} />
+        <Row icon="save" label={t('data.title')} onPress={() => router.push('/data')} />
+        <Row icon="shield" label={t('privacy.title')} onPress={() => router.push('/privacy')} />
+      </Section>
+      <Text variant="small" colour="muted">
+        {t('app.notMedical')}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { nextNight } from '@/domain/everyday';
+import { MINUTE, type Instant } from '@/domain/time';
+import { engine, useApp } from '@/engine/app';
+import { t } from '@/i18n';
+import { formatTime } from '@/i18n/format';
+import { phone } from '@/phone';
+import { Notice } from '@/ui/notice';
+import { size, space } from '@/ui/theme';
+
+/** What must be seen whatever the screen. It takes its own room, so it never covers a control. */
+export function AppBanners(): ReactNode {
+  const app = useApp();
+  const { top } = useSafeAreaInsets();
+  const [dismissedBed, setDismissedBed] = useState<Instant | null>(null);
+  const { health, state, now } = app;
+  const retry = [{ label: t('common.tryAgain'), onPress: engine().refresh }];
+  const dismiss = (onPress: () => void): [{ label: string; onPress: () => void }] => [
+    { label: t('common.dismiss'), onPress },
+  ];
+
+  // A phone sends the reminder itself. A page may not be allowed to, so it shows it.
+  const night = phone.abilities.ringsWhenClosed || state.wentToBedAt !== null ? null : nextNight(state, app);
+  const lead = (state.plan?.reminderLeadMin ?? 0) * MINUTE;
+  const reminding =
+    night !== null && night.bedAt !== dismissedBed && now >= night.bedAt - lead && now <= night.bedAt;
+
+  const banners = [
+    health.arm === 'failed' && <Notice key="arm" tone="bad" text={t('health.armFailed')} actions={retry} />,
+    health.save === 'failed' && (
+      <Notice key="save" tone="bad" text={t('health.saveFailed')} actions={retry} />
+    ),
+    health.save === 'newer' && <Notice key="newer" tone="warn" text={t('health.newer')} />,
+    health.damaged && (
+      <Notice
+        key="damaged"
+        tone="warn"
+        text={t('health.damaged')}
+        actions={dismiss(engine().dismissDamage)}
+      />
+    ),
+    reminding && (
+      <Notice
+        key="bed"
+        icon="moon"
+        text={t('health.reminder', { time: formatTime(night.bed.minute) })}
+        actions={dismiss(() => setDismissedBed(night.bedAt))}
+      />
+    ),
+  ].filter(Boolean);
+  if (banners.length === 0) return null;
+  return (
+    <ScrollView
+      role="banner"
+      tabIndex={0}
+      style={styles.banners}
+      contentContainerStyle={[styles.content, { paddingTop: top + space.s }]}
+    >
+      {banners}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  banners: { flexGrow: 0, flexShrink: 0, maxHeight: '35%' },
+  content: { width: '100%', maxWidth: size.column, alignSelf: 'center', padding: space.s, gap: space.s },
+});

@@ -1,0 +1,103 @@
+// Dates are formatted as UTC and times by hand, so nothing here depends on the JavaScript engine's time zone.
+import {
+  addDays,
+  daysBetween,
+  isoTime,
+  MINUTES_PER_DAY,
+  wallTimeAt,
+  type Instant,
+  type LocalDate,
+  type MinuteOfDay,
+  type Moment,
+  type WallTime,
+  type Weekday,
+} from '@/domain/time';
+import { locale, t } from '.';
+import { uses24HourClock } from './device';
+
+export function timeParts(minute: MinuteOfDay): { digits: string; period: string | null } {
+  if (uses24HourClock()) return { digits: isoTime(minute), period: null };
+  const hour = Math.floor(minute / 60);
+  return {
+    digits: `${hour % 12 || 12}${isoTime(minute).slice(2)}`,
+    period: t(hour < 12 ? 'time.am' : 'time.pm'),
+  };
+}
+
+export function formatTime(minute: MinuteOfDay): string {
+  const { digits, period } = timeParts(minute);
+  return period === null ? digits : `${digits}\u00a0${period}`;
+}
+
+export function formatInstant(instant: Instant, { zone }: Moment): string {
+  return formatTime(wallTimeAt(instant, zone).minute);
+}
+
+export function formatDuration(total: number): string {
+  if (total >= 2 * MINUTES_PER_DAY) return t('time.days', { count: Math.round(total / MINUTES_PER_DAY) });
+  const hours = Math.floor(total / 60);
+  const minutes = total % 60;
+  if (hours === 0) return t('time.minutes', { minutes });
+  return minutes === 0 ? t('time.hours', { hours }) : t('time.hoursMinutes', { hours, minutes });
+}
+
+const DATE_STYLES = {
+  day: { weekday: 'short', day: 'numeric', month: 'short' },
+  short: { day: 'numeric', month: 'short' },
+  full: { day: 'numeric', month: 'long', year: 'numeric' },
+  month: { month: 'long', year: 'numeric' },
+  shortMonth: { month: 'short', year: 'numeric' },
+  weekday: { weekday: 'long' },
+  shortWeekday: { weekday: 'short' },
+  initial: { weekday: 'narrow' },
+} as const satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type DateStyle = keyof typeof DATE_STYLES;
+
+const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
+
+export function formatDate(date: LocalDate, style: DateStyle = 'day'): string {
+  // The same calendar and digits as the app's own month grid and clocks.
+  const tag = `${locale.split('-u-')[0]}-u-ca-gregory-nu-latn`;
+  dateFormats[style] ??= new Intl.DateTimeFormat(tag, { ...DATE_STYLES[style], timeZone: 'UTC' });
+  return dateFormats[style].format(Date.parse(date));
+}
+
+const A_SUNDAY = '2023-12-31' as LocalDate;
+
+export function formatWeekday(day: Weekday, style: 'weekday' | 'shortWeekday' | 'initial'): string {
+  return formatDate(addDays(A_SUNDAY, day), style);
+}
+
+export function formatDay(date: LocalDate, { now, zone }: Moment): string {
+  const days = daysBetween(wallTimeAt(now, zone).date, date);
+  if (days === 0) return t('time.today');
+  if (days === 1) return t('time.tomorrow');
+  return days === -1 ? t('time.yesterday') : formatDate(date);
+}
+
+const EVENING = 18 * 60;
+const DAYBREAK = 6 * 60;
+
+/** A bedtime in the small hours belongs to the night that began the evening before. */
+export function formatBedDay(bed: WallTime, moment: Moment): string {
+  const here = wallTimeAt(moment.now, moment.zone);
+  const days = daysBetween(here.date, bed.date);
+  const thisEvening = days === 0 && bed.minute >= EVENING;
+  const comingSmallHours =
+    bed.minute < DAYBREAK && (days === 1 ? here.minute >= DAYBREAK : days === 0 && here.minute < DAYBREAK);
+  return thisEvening || comingSmallHours ? t('time.tonight') : formatDay(bed.date, moment);
+}
+
+export function formatWhen(instant: Instant, moment: Moment): string {
+  const { date, minute } = wallTimeAt(instant, moment.zone);
+  return t('time.dayAt', { day: formatDay(date, moment), time: formatTime(minute) });
+}
+
+/** Why some text could not be read as a time. */
+export function timeError(text: string, sample: MinuteOfDay): string {
+  const example = formatTime(sample);
+  return text.trim() === ''
+    ? t('time.missing', { example })
+    : t('time.unreadable', { text: text.trim().slice(0, 20), example });
+}

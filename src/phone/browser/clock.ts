@@ -1,0 +1,35 @@
+import { SECOND, type Instant, type Zone } from '@/domain/time';
+import type { PlayerState, Reading } from '../player';
+
+const TOLERANCE = 2 * SECOND;
+
+let known: { readonly offset: number; readonly zone: Zone } | undefined;
+
+function presentZone(): Zone {
+  const offset = new Date().getTimezoneOffset();
+  if (known?.offset !== offset) {
+    const id = Intl.DateTimeFormat().resolvedOptions().timeZone;
+    known = { offset, zone: { id, offsetAt: (instant) => -new Date(instant).getTimezoneOffset() || 0 } };
+  }
+  return known.zone;
+}
+
+/** A browser has no uptime that runs through sleep, so time is taken at the clock's word. */
+export function wallReading(): Reading {
+  const now = Date.now() as Instant;
+  return { now, zone: presentZone(), bootId: 'browser', uptimeMs: now };
+}
+
+let last: { readonly now: number; readonly ticks: number; readonly bootedAt: number } | undefined;
+
+/** A jump forward may be a sleeping laptop and counts as time passed. Only a jump back is a change of clock. */
+export function readingFor({ cursor, bootedAt }: PlayerState): Reading {
+  const reading = wallReading();
+  const { now } = reading;
+  const ticks = performance.now();
+  // Another tab may have seen the jump first and moved `bootedAt`.
+  const sinceLast = last?.bootedAt === bootedAt ? now - last.now - (ticks - last.ticks) : now - cursor;
+  const jump = now < cursor - TOLERANCE ? Math.round(Math.min(sinceLast, now - cursor)) : 0;
+  last = { now, ticks, bootedAt: bootedAt + jump };
+  return { ...reading, uptimeMs: now - bootedAt - jump };
+}

@@ -1,0 +1,33 @@
+// System notifications. The page shows the same things itself, so being denied costs little.
+import { formatTime } from '@/i18n/format';
+import type { Check } from '../phone';
+import { presentCue, type Played } from '../player';
+
+export function notificationCheck(): Check {
+  if (!('Notification' in window)) return { id: 'notifications', state: 'unknown' };
+  return { id: 'notifications', state: Notification.permission === 'granted' ? 'ok' : 'warning' };
+}
+
+async function notify(title: string, body: string): Promise<void> {
+  if (notificationCheck().state !== 'ok') return;
+  // One tag, so that two tabs show one. Android allows them only through a service worker.
+  const options = { body, tag: title };
+  const worker = await navigator.serviceWorker?.getRegistration();
+  if (worker?.active) await worker.showNotification(title, options);
+  else new Notification(title, options).onclick = () => window.focus();
+}
+
+export function announce({ state, reminder, prompt }: Played, ringBegan: boolean): void {
+  const texts = state.schedule?.texts;
+  if (texts === undefined) return;
+  const send = (title: string, body: string): void => void notify(title, body).catch(() => {});
+  if (reminder !== null) {
+    const body = texts.reminderBody
+      .replace('{bed}', formatTime(reminder.bed.minute))
+      .replace('{wake}', formatTime(reminder.morning.wakeMin));
+    send(texts.reminderTitle, body);
+  }
+  if (prompt) send(texts.promptTitle, texts.promptBody);
+  if (ringBegan && document.hidden && presentCue(state)?.kind === 'ring')
+    send(texts.ringTitle, texts.ringBody);
+}

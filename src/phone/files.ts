@@ -1,0 +1,22 @@
+import type { OutgoingFile, PickedFile } from './file-types';
+
+export function shareFile({ name, mimeType, text }: OutgoingFile): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.download = name;
+  link.click();
+  // Safari reads the link after the click has returned.
+  setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
+  return Promise.resolve();
+}
+
+/** Null if the user changes their mind. */
+export function pickFile(): Promise<PickedFile | null> {
+  return new Promise((resolve) => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.onchange = () => resolve(input.files?.[0] ?? null);
+    input.oncancel = () => resolve(null);
+    input.click();
+  });
+}

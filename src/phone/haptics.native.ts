@@ -1,0 +1,5 @@
+import { selectionAsync } from 'expo-haptics';
+
+export function buzz(): void {
+  void selectionAsync();
+}

@@ -1,0 +1,3 @@
+export function buzz(): void {
+  navigator.vibrate?.(20);
+}

@@ -1,0 +1,21 @@
+// How a failing check is worded and put right, wherever it shows.
+import { router } from 'expo-router';
+import { t } from '@/i18n';
+import { phone } from '@/phone';
+import type { Check } from '@/phone/phone';
+import type { NoticeAction } from './notice';
+
+export function problemText({ id, state }: Check): string {
+  return id === 'notifications' && state === 'blocked'
+    ? t('check.notifications.blocked')
+    : t(`check.${id}.problem`);
+}
+
+export function fixOf({ id }: Check): NoticeAction {
+  if (id === 'wakeLock') return { label: t('bedside.title'), onPress: () => router.push('/bedside') };
+  const isSetting = ['volume', 'silentMode', 'doNotDisturb', 'battery'].includes(id);
+  return {
+    label: t(id === 'sound' ? 'bedside.arm' : isSetting ? 'check.fix' : 'check.allow'),
+    onPress: () => void phone.fix(id),
+  };
+}

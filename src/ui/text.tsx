@@ -1,0 +1,63 @@
+import type { ReactNode, Ref } from 'react';
+import { Text as NativeText, Platform, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { useTheme, type Colour } from './theme';
+
+/** Phones scale text by themselves; a browser does so only for rem. */
+export function fontSize(points: number): number {
+  return Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
+}
+
+function type(points: number, line: number, fontWeight: TextStyle['fontWeight']): TextStyle {
+  return {
+    fontSize: fontSize(points),
+    lineHeight: fontSize(line),
+    fontWeight,
+    fontVariant: ['tabular-nums'],
+  };
+}
+
+const variants = StyleSheet.create({
+  figure: type(30, 36, '300'),
+  title: type(28, 34, '600'),
+  heading: type(19, 26, '600'),
+  strong: type(16, 23, '600'),
+  body: type(16, 23, '400'),
+  small: type(14, 20, '400'),
+});
+
+const aligns = StyleSheet.create({
+  // On phones `left` means the start of the line.
+  start: { textAlign: Platform.OS === 'web' ? ('start' as 'left') : 'left' },
+  centre: { textAlign: 'center' },
+});
+
+interface Props extends TextProps {
+  readonly variant?: keyof typeof variants;
+  readonly colour?: Colour;
+  readonly centred?: boolean;
+  /** Makes it a heading. */
+  readonly level?: 1 | 2;
+  readonly ref?: Ref<React.ComponentRef<typeof NativeText>>;
+}
+
+export function Text({
+  variant = 'body',
+  colour = 'text',
+  centred,
+  level,
+  style,
+  ...rest
+}: Props): ReactNode {
+  const color = useTheme()[colour];
+  const heading = level && ({ role: 'heading', 'aria-level': level } as const);
+  // Left to itself a browser takes each text's direction from its first letter, which may be a barcode's name.
+  const direction = Platform.OS === 'web' && { dir: document.documentElement.dir };
+  return (
+    <NativeText
+      {...heading}
+      {...direction}
+      {...rest}
+      style={[variants[variant], aligns[centred ? 'centre' : 'start'], { color }, style]}
+    />
+  );
+}

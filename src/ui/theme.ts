@@ -1,0 +1,80 @@
+import { useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
+
+export const space = { none: 0, xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32, huge: 48, page: 20 } as const;
+export const size = { tap: 44, button: 52, sleepy: 64, radius: 14, pill: 999, column: 480 } as const;
+
+const DARK = {
+  ground: '#0B1026',
+  surface: '#171E3C',
+  line: '#2A3358',
+  outline: '#7882B0',
+  text: '#F4F1FA',
+  muted: '#B9BFDD',
+  primary: '#FFB877',
+  onPrimary: '#231402',
+  night: '#9DABFF',
+  dawn: '#FFB877',
+  good: '#86DDB8',
+  warn: '#F5D07A',
+  bad: '#FF9D9D',
+  scrim: '#000000A6',
+};
+
+export type Colour = keyof typeof DARK;
+export type Theme = Record<Colour, string>;
+
+const LIGHT: Theme = {
+  ground: '#FBF7F2',
+  surface: '#F0E9E1',
+  line: '#DDD3C8',
+  outline: '#857C8C',
+  text: '#1B1F3B',
+  muted: '#4E516E',
+  primary: '#27306B',
+  onPrimary: '#FFFFFF',
+  night: '#4552B8',
+  dawn: '#A34E0B',
+  good: '#176B4D',
+  warn: '#7A5600',
+  bad: '#AE2B3A',
+  scrim: '#1B1F3B80',
+};
+
+/** From the top down to the horizon, on the first step and at the goal. */
+export const SKIES = {
+  dark: {
+    night: ['#070B1E', '#131B45', '#333878'],
+    dawn: ['#141A47', '#45306B', '#B05A5C'],
+    hill: '#161C44',
+  },
+  light: {
+    night: ['#C9D2F5', '#DEDDF6', '#F3E4EC'],
+    dawn: ['#CFE2F7', '#FBE3D2', '#FFCF9E'],
+    hill: '#E3D8E2',
+  },
+} as const;
+export const SUN = '#FFB45E';
+/** Bedside mode is as dim as a contrast of 4.5 allows, in either theme. */
+export const BEDSIDE = { ground: '#000000', text: '#A8733F', line: '#2B1D10' } as const;
+
+// One listener for the whole app: in a browser each would be a media query of its own.
+const listeners = new Set<() => void>();
+let dark = Appearance.getColorScheme() === 'dark';
+Appearance.addChangeListener(({ colorScheme }) => {
+  dark = colorScheme === 'dark';
+  for (const listener of listeners) listener();
+});
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export function useIsDark(): boolean {
+  return useSyncExternalStore(subscribe, () => dark);
+}
+
+export function useTheme(): Theme {
+  return useIsDark() ? DARK : LIGHT;
+}

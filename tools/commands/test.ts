@@ -1,0 +1,11 @@
+import { main, run } from './run';
+
+main(() => {
+  run('eslint . --max-warnings 0');
+  run('prettier --check . --log-level warn');
+  run('tsc --noEmit');
+  run('knip');
+  run('jest');
+  run('tsx tools/commands/build-web.ts --if-stale');
+  run('playwright test');
+});
