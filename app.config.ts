@@ -1,14 +1,54 @@
 import type { ExpoConfig } from 'expo/config';
 
+const ID = 'app.gradualsleep';
+const NIGHT = '#0B1026';
+const MARK = './assets/images/mark.png';
+
+/** What the template and the libraries ask for, and the app never uses. */
+const UNUSED_PERMISSIONS = [
+  'INTERNET',
+  'ACCESS_NETWORK_STATE',
+  'RECORD_AUDIO',
+  'SYSTEM_ALERT_WINDOW',
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
 const config: ExpoConfig = {
   name: 'Gradual Sleep Alarm',
   slug: 'gradual-sleep-alarm',
   scheme: 'gradualsleep',
   version: '1.0.0',
+  icon: './assets/images/icon.png',
+  orientation: 'default',
   userInterfaceStyle: 'automatic',
+  android: {
+    package: ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: MARK,
+      monochromeImage: './assets/images/mark-mono.png',
+      backgroundColor: NIGHT,
+    },
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
+  },
   web: { output: 'single' },
   experiments: { baseUrl: process.env.BASE_PATH },
-  plugins: [['expo-router', { sitemap: false, asyncRoutes: false }]],
+  plugins: [
+    ['expo-router', { sitemap: false, asyncRoutes: false }],
+    ['expo-splash-screen', { image: MARK, imageWidth: 200, backgroundColor: NIGHT }],
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    ['expo-localization', { supportedLocales: ['en', 'es', 'de', 'ar'] }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'The camera reads the barcode that stops your alarm.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    './plugins/with-android',
+  ],
 };
 
 export default config;

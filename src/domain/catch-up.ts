@@ -2,7 +2,7 @@
 import { holdsAfterClockWentBack } from './holds';
 import { finished, LONGEST_NIGHT, opened, unanswered } from './morning';
 import { cuesOf, gradeOf } from './open-morning';
-import { TEST_LENGTH } from './phase';
+import { phaseOf, TEST_LENGTH } from './phase';
 import type { Plan } from './plan';
 import type { LogChange } from './result';
 import type { Morning, PhoneEvent } from './schedule';
@@ -108,7 +108,9 @@ export function catchUp(before: State, events: readonly PhoneEvent[], moment: Mo
     }
     take(endedIfOver(state, event.at));
     if (event.kind === 'gaveUp') {
-      take(unanswered({ ...state, testAt: null }, event.at, { gaveUp: true }));
+      const { kind } = phaseOf(state, event.at);
+      if (kind === 'testRinging') state = { ...state, testAt: null };
+      if (kind === 'ringing') take(unanswered(state, event.at, { gaveUp: true }));
     } else if (isWanted(state, event.morning) && (event.kind === 'rang' || state.promised)) {
       take(madeRoom(state, event.at));
       state = opened(state, event.morning, {

@@ -156,11 +156,14 @@ export class Engine {
     this.staleRuns = 0;
     const arm = taken === true ? 'accepted' : 'failed';
     if (arm === 'failed') this.armedUnder = '';
-    if (arm === this.arm) return;
+    else if (this.arm === 'accepted') return;
     this.arm = arm;
     // Showing a failure must not itself be a retry, or a broken phone would be asked without end.
     this.answering = arm === 'failed';
     this.refresh();
+    // A phone that takes no schedule must still fall silent once the task is done.
+    const { kind } = this.snapshot.phase;
+    if (arm === 'failed' && kind !== 'ringing' && kind !== 'testRinging') this.alarms.giveUp();
     this.answering = false;
   }
 }

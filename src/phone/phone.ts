@@ -44,6 +44,8 @@ export interface Alarms {
    * Resolves true once the system has accepted it, or false if the player refused it as stale; rejects on failure.
    */
   arm(schedule: Schedule): Promise<boolean>;
+  /** Ends the present ring without a new schedule, and records that. Tomorrow stays armed. */
+  giveUp(): void;
   /** Calls back whenever a report may have changed: a cue, a ring, the app coming forward, a zone, a check, another tab. */
   subscribe(listener: () => void): () => void;
 }
@@ -66,6 +68,4 @@ export interface Phone extends Alarms {
   /** Loops a sound as the alarm would, or stops with null. A ring takes over from it. */
   preview(sound: SoundId | null): void;
   keepAwake(on: boolean): void;
-  /** Ends the present ring without the engine, and records that. Tomorrow stays armed. */
-  giveUp(): void;
 }

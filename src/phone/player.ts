@@ -16,12 +16,16 @@ import { nextMorning, nextReminder, type Reminder } from '@/domain/upcoming';
 const CLOCK_TOLERANCE = 2 * SECOND;
 /** A throttled timer may deliver a reminder this late. */
 const REMINDER_GRACE = 5 * MINUTE;
+/** How late the system may deliver an alarm. */
+const ALARM_GRACE = 15 * MINUTE;
 
 export interface Reading extends Moment {
   /** Changes at each restart. */
   readonly bootId: string;
   /** Runs on through sleep, and ignores the clock. */
   readonly uptimeMs: number;
+  /** One of the phone's own alarms caused this reading, so any change of clock or zone came earlier, unannounced. */
+  readonly byAlarm?: boolean;
 }
 
 interface Position {
@@ -127,8 +131,12 @@ export function play(before: PlayerState, reading: Reading): Played {
   });
   if (schedule === null) return silently(before);
   const shiftMs = clockShift(before, reading);
-  if (shiftMs !== null) return silently(afterClockChange(before, schedule, now, shiftMs));
-  if (zone.id !== before.zoneId) return silently({ ...before, schedule: closedIfOver(schedule, now) });
+  if (shiftMs !== null || zone.id !== before.zoneId) {
+    const changed = shiftMs === null ? before : afterClockChange(before, schedule, now, shiftMs);
+    // Targets that the change jumped over are neutral, but not the one that the phone has just woken for.
+    const from = reading.byAlarm ? (Math.max(cursor, now - ALARM_GRACE) as Instant) : now;
+    return silently(afterTargets({ ...changed, cursor: from }, changed.schedule ?? schedule, reading));
+  }
 
   const played = silently(afterTargets(before, schedule, reading));
   if (reading.bootId !== before.bootId) return played;

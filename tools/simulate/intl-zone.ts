@@ -1,7 +1,6 @@
 import { DAY, type Instant, type Zone } from '@/domain/time';
 
-/** A zone from the JavaScript engine's own database. Not for phones, where Hermes keeps a stale one. */
-export function intlZone(id: string): Zone {
+function newZone(id: string): Zone {
   const format = new Intl.DateTimeFormat('en-US', { timeZone: id, timeZoneName: 'longOffset' });
   const lookUp = (instant: number): number => {
     const [, sign, hours = 0, minutes = 0] = /GMT(?:([+-])(\d\d):(\d\d))?/.exec(format.format(instant)) ?? [];
@@ -21,4 +20,13 @@ export function intlZone(id: string): Zone {
       return atMidnight(day) === atMidnight(day + 1) ? atMidnight(day) : lookUp(instant);
     },
   };
+}
+
+const zones = new Map<string, Zone>();
+
+/** Any zone in the JavaScript engine's own database. */
+export function intlZone(id: string): Zone {
+  const zone = zones.get(id) ?? newZone(id);
+  zones.set(id, zone);
+  return zone;
 }

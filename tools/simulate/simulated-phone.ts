@@ -80,12 +80,13 @@ export class SimulatedPhone implements Alarms {
   }
 
   /** Lets true time run on, waking for everything due on the way. */
-  runTo(trueTime: Instant): void {
+  runTo(trueTime: Instant, onWake?: () => void): void {
     while (this.on) {
       const due = nextWake(this.state, this.zone);
       if (due === null || due - this.aheadMs > trueTime) break;
       this.trueNow = Math.max(this.trueNow, due - this.aheadMs) as Instant;
       this.wake();
+      onWake?.();
     }
     this.trueNow = Math.max(this.trueNow, trueTime) as Instant;
   }

@@ -1,0 +1,164 @@
+import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { XML } from 'expo/config-plugins';
+import { deferReactNative } from '../../plugins/with-android';
+import { output, prebuild } from './prebuild';
+
+const MODULE = 'modules/sleep-alarm/android';
+const KOTLIN = `${MODULE}/src/main/java/app/gradualsleep/alarm`;
+const read = (...path) => readFileSync(join(...path), 'utf8');
+const all = (text, pattern) => [...text.matchAll(pattern)].map((match) => match.slice(1).join(' '));
+const manifestAt = async (path) => (await XML.readXMLAsync({ path })).manifest;
+const names = (entries = []) => entries.map(({ $ }) => $['android:name'].replace('android.permission.', ''));
+const kotlinFiles = readdirSync(KOTLIN).filter((file) => file.endsWith('.kt'));
+const kotlin = kotlinFiles.map((file) => read(KOTLIN, file)).join('\n');
+const linked = () =>
+  JSON.parse(output('npx expo-modules-autolinking resolve --platform android --json')).modules;
+
+test('ktlint finds nothing', () => {
+  expect(output('ktlint --log-level=error "modules/**/*.kt" "tools/native/*.kt"')).toBe('');
+});
+
+test('TypeScript and Kotlin agree on the module’s name, functions, arguments and event', () => {
+  const script = read('src/phone/index.android.ts');
+  const module = read(KOTLIN, 'SleepAlarmModule.kt');
+  const KINDS = { String: 'string', 'String?': 'SoundId | null', Double: 'number' };
+  const offered = [...module.matchAll(/Function\("(\w+)"\) \{(?: (.*?) ->)?/g)].map(
+    ([, name, list = '']) => `${name} ${list.replace(/: (\w+\??)/g, (_, kind) => `: ${KINDS[kind]}`)}`,
+  );
+  const declared = all(
+    /interface SleepAlarmModule \{[^]*?\n\}/.exec(script)[0].replace('CheckId', 'string'),
+    /^ {2}(?!addListener)(\w+)\((.*?)\):/gm,
+  );
+  expect(offered).toEqual(declared);
+  expect(all(module, /\bName\("(\w+)"\)/g)).toEqual(all(script, /requireNativeModule<\w+>\('(\w+)'\)/g));
+  expect(all(module, /(?:Events|sendEvent)\("(\w+)"\)/g)).toEqual(
+    all(script, /addListener\((?:event: )?'(\w+)'/g),
+  );
+});
+
+test('every name that the Android-facing files take from the core exists, and none is used without its import', () => {
+  const core = readdirSync(`${KOTLIN}/core`)
+    .map((file) => read(KOTLIN, 'core', file))
+    .join('\n');
+  const offered = all(core, /^(?:const val|val|fun|data class) (\w+)/gm);
+  for (const file of kotlinFiles) {
+    const source = read(KOTLIN, file);
+    const code = source.replace(/^import .*|"[^"\n]*"|\/\/.*|\/\*.*\*\/|fun \w+/gm, '');
+    const used = offered.filter((name) => new RegExp(`(?<![.\\w])${name}\\b`).test(code)).sort();
+    expect({ file, names: all(source, /^import app\.gradualsleep\.alarm\.core\.(\w+)/gm) }).toEqual({
+      file,
+      names: used,
+    });
+  }
+});
+
+test('every component in the manifest exists, is private, and works before the first unlock', async () => {
+  const [application] = (await manifestAt(`${MODULE}/src/main/AndroidManifest.xml`)).application;
+  const components = [...application.receiver, ...application.service, ...application.activity];
+  const classes = all(kotlin, /^class (\w+) : (?:BroadcastReceiver|Service|Activity)\(/gm);
+  expect(names(components).sort()).toEqual(classes.map((name) => `app.gradualsleep.alarm.${name}`).sort());
+  for (const { $ } of components)
+    expect($).toMatchObject({ 'android:directBootAware': 'true', 'android:exported': 'false' });
+  expect(application.service[0].$['android:foregroundServiceType']).toBe('systemExempted');
+  expect(
+    names(application.receiver[1]['intent-filter'][0].action).map((name) => name.split('.').pop()),
+  ).toEqual(
+    expect.arrayContaining([
+      'LOCKED_BOOT_COMPLETED',
+      'BOOT_COMPLETED',
+      'MY_PACKAGE_REPLACED',
+      'TIME_SET',
+      'TIMEZONE_CHANGED',
+    ]),
+  );
+  for (const name of all(kotlin, /R\.drawable\.(\w+)/g))
+    expect(existsSync(`${MODULE}/src/main/res/drawable/${name}.xml`)).toBe(true);
+  expect(
+    existsSync(join(MODULE, all(read(MODULE, 'build.gradle'), /assets\.srcDir '(.*)'/g)[0], 'chimes.wav')),
+  ).toBe(true);
+});
+
+test('autolinking takes our module, and leaves out Firebase’s carrier and what Android does not use', () => {
+  const ours = linked().find(({ packageName }) => packageName === 'sleep-alarm');
+  expect(JSON.stringify(ours)).toMatch(/alarm\.SleepAlarmModule/);
+  expect(JSON.stringify(ours)).toMatch(/alarm\.SleepAlarmPackage/);
+  const { dependencies } = JSON.parse(
+    output('npx expo-modules-autolinking react-native-config --platform android --json'),
+  );
+  const everything = [...linked().map(({ packageName }) => packageName), ...Object.keys(dependencies)];
+  expect(everything).toEqual(
+    expect.arrayContaining([
+      'expo-camera',
+      'react-native-mmkv',
+      'react-native-gesture-handler',
+      'react-native-svg',
+    ]),
+  );
+  expect(
+    everything.filter((name) => /notifications|audio-api|reanimated|worklets|firebase/.test(name)),
+  ).toEqual([]);
+});
+
+test('the plugin refuses a template that it does not know', () => {
+  expect(() => deferReactNative('class MainApplication : Application()')).toThrow(/template has changed/);
+});
+
+describe('the generated project', () => {
+  let copy;
+  let source;
+  beforeAll(() => {
+    copy = prebuild('android');
+    source = join(copy, 'android/app/src');
+  });
+  afterAll(() => rmSync(copy, { recursive: true }));
+
+  test('a release is left with only the permissions that it uses', async () => {
+    const main = await manifestAt(join(source, 'main/AndroidManifest.xml'));
+    const removed = names(main['uses-permission'].filter(({ $ }) => $['tools:node'] === 'remove'));
+    const paths = linked()
+      .filter(({ packageName }) => !packageName.startsWith('expo-dev-'))
+      .flatMap(({ projects = [] }) =>
+        projects.map(({ sourceDir }) => join(sourceDir, 'src/main/AndroidManifest.xml')),
+      );
+    const manifests = [main, ...(await Promise.all(paths.filter(existsSync).map(manifestAt)))];
+    const asked = new Set(manifests.flatMap((manifest) => names(manifest['uses-permission'])));
+    expect([...asked].filter((name) => !removed.includes(name)).sort()).toEqual([
+      'CAMERA',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_SYSTEM_EXEMPTED',
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+      'SCHEDULE_EXACT_ALARM',
+      'USE_EXACT_ALARM',
+      'USE_FULL_SCREEN_INTENT',
+      'VIBRATE',
+      'WAKE_LOCK',
+    ]);
+    expect(main.application[0].$['android:allowBackup']).toBe('false');
+    expect(main.application[0]['meta-data']).toContainEqual({
+      $: { 'android:name': 'com.google.mlkit.vision.DEPENDENCIES', 'tools:node': 'remove' },
+    });
+    expect(read(source, 'debug/AndroidManifest.xml')).toContain('permission.INTERNET" tools:node="replace"');
+    expect(read(copy, 'android/app/build.gradle')).not.toMatch(/firebase|google-services/i);
+    expect(read(copy, 'android/gradle.properties')).toContain('android.minSdkVersion=26');
+  });
+
+  test('React Native waits for the first unlock, and the activity starts it if it has waited', () => {
+    const folder = join(source, 'main/java/app/gradualsleep');
+    const application = read(folder, 'MainApplication.kt');
+    expect(application).toMatch(
+      /isUserUnlocked != false\) startReactNative\(\)\n {2}\}[^]*fun startReactNative\(\)[^]*loadReactNative\(this\)/,
+    );
+    expect(application).toContain(
+      'if (reactNativeStarted) ApplicationLifecycleDispatcher.onConfigurationChanged',
+    );
+    expect(deferReactNative(application)).toBe(application);
+    expect(read(folder, 'MainActivity.kt')).toMatch(/startReactNative\(\)[^]*super\.onCreate/);
+    // With no rules on, ktlint still refuses what does not parse.
+    output(
+      `printf 'root = true\\n[*.kt]\\nktlint_standard = disabled\\nktlint_standard_no-semi = enabled\\n' > .editorconfig && ktlint --format --log-level=error "*.kt"`,
+      folder,
+    );
+  });
+});
