@@ -32,6 +32,7 @@ const config: ExpoConfig = {
     },
     blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
+  ios: { bundleIdentifier: ID },
   web: { output: 'single' },
   experiments: { baseUrl: process.env.BASE_PATH },
   plugins: [
@@ -48,6 +49,7 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/with-android',
+    './plugins/with-ios',
   ],
 };
 

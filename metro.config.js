@@ -6,7 +6,9 @@ const config = getDefaultConfig(__dirname);
 const LEFT_OUT = /^react-native-(reanimated|worklets)($|\/)/;
 
 config.resolver.resolveRequest = (context, name, platform) => {
-  if (LEFT_OUT.test(name))
+  // On iOS, audio-api is compiled against worklets whenever they are installed, and crashes unless they have started.
+  const needed = platform === 'ios' && name.startsWith('react-native-worklets');
+  if (LEFT_OUT.test(name) && !needed)
     return { type: 'sourceFile', filePath: require.resolve('./tools/commands/left-out.js') };
   return context.resolveRequest(context, name, platform);
 };

@@ -3,7 +3,7 @@ import { newPlayer, play, type PlayerState, type Reading } from './player';
 
 const KEY = 'player';
 
-interface Shelf {
+export interface Shelf {
   getString(key: string): string | undefined;
   set(key: string, value: string): void;
 }

@@ -1,0 +1,54 @@
+// AlarmKit rings while the app is closed, and the TypeScript player keeps the record: see ./ios.
+import { requireNativeModule } from 'expo';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AppState, Linking } from 'react-native';
+import { createMMKV } from 'react-native-mmkv';
+import type { Schedule } from '@/domain/schedule';
+import type { SoundId } from '@/domain/settings';
+import { IosAlarms } from './ios/ios-alarms';
+import { Notices } from './ios/notices';
+import { Ringer } from './ios/ringer';
+import type { SystemAlarms } from './ios/system';
+import type { CheckId, Phone, Report } from './phone';
+
+const system = requireNativeModule<SystemAlarms>('SystemAlarms');
+const notices = new Notices();
+const ringer = new Ringer();
+const shelf = createMMKV({ id: 'player', recoveryStrategy: 'recover-on-error' });
+const alarms = new IosAlarms({ system, shelf, notices, ringer });
+
+async function lookAgain(): Promise<void> {
+  await notices.lookUp().catch(() => {});
+  alarms.refresh();
+}
+
+AppState.addEventListener('change', (state) => {
+  if (state !== 'active') return;
+  // A ring must not wait for the permission's answer.
+  alarms.refresh();
+  void lookAgain();
+});
+void lookAgain();
+
+function ask(check: CheckId): Promise<void> {
+  if (check === 'notifications') return notices.ask();
+  return system.permission() === 'undetermined' ? system.requestPermission() : Linking.openSettings();
+}
+
+export const phone: Phone = {
+  abilities: { rampUp: false, vibration: false, minVolume: false, ringsWhenClosed: true },
+  read: (): Report => alarms.read(),
+  arm: (schedule: Schedule): Promise<boolean> => alarms.arm(schedule),
+  subscribe: (listener: () => void): (() => void) => alarms.subscribe(listener),
+
+  async fix(check: CheckId): Promise<void> {
+    // If asking fails, the check goes on saying so.
+    await ask(check).catch(() => {});
+    await lookAgain();
+  },
+
+  soften: (ms: number): void => ringer.soften(ms),
+  preview: (sound: SoundId | null): void => ringer.preview(sound),
+  giveUp: (): void => alarms.giveUp(),
+  keepAwake: (on: boolean): void => void (on ? activateKeepAwakeAsync() : deactivateKeepAwake()),
+};

@@ -1,0 +1,97 @@
+// Brings the system's alarms into line with a plan, and remembers which it holds.
+import * as v from 'valibot';
+import { RING_LIMIT } from '@/domain/schedule';
+import { later, MINUTE, type Instant, type Moment, type Zone } from '@/domain/time';
+import type { Shelf } from '../saved-player';
+import type { AlarmPlan } from './alarm-plan';
+import { soundsWithin, timeOf, type Alarm } from './alarm-time';
+import type { SystemAlarms } from './system';
+
+const KEY = 'armed';
+
+export class ArmedAlarms {
+  /** Saved, because the system forgets a fixed alarm once it has sounded. */
+  private ids = new Set<string>();
+
+  constructor(
+    private readonly system: SystemAlarms,
+    private readonly shelf: Shelf,
+  ) {
+    try {
+      this.ids = new Set(v.parse(v.array(v.string()), JSON.parse(shelf.getString(KEY) ?? '[]')));
+    } catch {}
+  }
+
+  soundsAt(instant: Instant, zone: Zone): boolean {
+    return [...this.ids].some((id) => soundsWithin(timeOf(id), instant, instant, zone));
+  }
+
+  /** `held` is the system's own list. Adds before it cancels, so dying halfway leaves the next morning armed. */
+  async match(
+    plan: AlarmPlan,
+    held: Record<string, boolean>,
+    ringing: boolean,
+    { now, zone }: Moment,
+  ): Promise<void> {
+    this.ids = new Set(Object.keys(held));
+    this.save();
+    const isDue = (id: string, fromMs: number, toMs: number): boolean =>
+      soundsWithin(timeOf(id), later(now, fromMs), later(now, toMs), zone);
+    // The app's own sound may be inaudible, so a ring keeps the alarm that is sounding it or is about to.
+    const spared = (id: string): boolean => ringing && (held[id] === true || isDue(id, -MINUTE, 0));
+    const stale = [...this.ids].filter((id) => !plan.alarms.has(id) && !spared(id));
+    const soon = stale.filter((id) => isDue(id, 0, RING_LIMIT));
+    const distant = stale.filter((id) => !soon.includes(id));
+
+    try {
+      // The sleeper is waiting for this one, and it disarms nothing. If it fails, the arming still goes on.
+      if (!ringing && Object.values(held).includes(true)) await this.system.silence().catch(() => {});
+      await this.addAll(plan, [...soon, ...distant], spared);
+      for (const id of distant) await this.cancel(id);
+    } finally {
+      // After a failure the old mornings are better than none, but a finished one must not come back.
+      for (const id of soon) await this.cancel(id);
+    }
+  }
+
+  private async addAll(plan: AlarmPlan, stale: string[], spared: (id: string) => boolean): Promise<void> {
+    const alarms = [...plan.alarms];
+    for (const [rank, [id, alarm]] of alarms.entries()) {
+      while (!this.ids.has(id) && !(await this.add(id, alarm))) {
+        const lessNeeded = alarms.slice(rank + 1).map(([other]) => other);
+        const room = [...stale, ...lessNeeded.reverse()].find(
+          (other) => this.ids.has(other) && !spared(other),
+        );
+        if (room === undefined && rank < plan.vital) throw new Error('iOS has no room for the next alarm');
+        if (room === undefined) return;
+        await this.cancel(room);
+      }
+    }
+  }
+
+  private async add(id: string, { time, title, button, sound }: Alarm): Promise<boolean> {
+    // Its time came while those before it were being added.
+    if (time.kind === 'fixed' && time.at <= Date.now()) return true;
+    const added = await (time.kind === 'fixed'
+      ? this.system.addFixed(id, time.at, title, button, sound)
+      : this.system.addWeekly(id, time.minute, time.weekdays, title, button, sound));
+    if (added) this.ids.add(id);
+    this.save();
+    return added;
+  }
+
+  private async cancel(id: string): Promise<void> {
+    if (!this.ids.has(id)) return;
+    await this.system.cancel(id);
+    this.ids.delete(id);
+    this.save();
+  }
+
+  /** A full disk must not stop the arming. The engine reports it. */
+  private save(): void {
+    const text = JSON.stringify([...this.ids]);
+    try {
+      if (text !== this.shelf.getString(KEY)) this.shelf.set(KEY, text);
+    } catch {}
+  }
+}

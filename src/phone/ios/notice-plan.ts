@@ -1,0 +1,49 @@
+// Which notifications a schedule calls for: at most 36, of the 64 that iOS keeps.
+import type { Morning, Schedule } from '@/domain/schedule';
+import { wallTimeAt, type Instant, type MinuteOfDay, type WallTime, type Weekday } from '@/domain/time';
+import { reminderFor } from '@/domain/upcoming';
+import { DATED_MORNINGS, split, type Outlook } from './outlook';
+
+export type NoticeTime =
+  | { readonly kind: 'instant'; readonly at: Instant }
+  | ({ readonly kind: 'dated' } & WallTime)
+  | { readonly kind: 'weekly'; readonly weekday: Weekday; readonly minute: MinuteOfDay };
+
+export interface Notice {
+  readonly time: NoticeTime;
+  readonly title: string;
+  readonly body: string;
+}
+
+export function planNotices(
+  { routine, open, texts }: Schedule,
+  outlook: Outlook,
+  formatTime: (minute: MinuteOfDay) => string,
+): Notice[] {
+  const { now, zone } = outlook;
+  const prompts = (open?.cues ?? [])
+    .filter(({ kind, at }) => kind === 'prompt' && at > now)
+    .map(({ at }): Notice => ({
+      time: { kind: 'instant', at },
+      title: texts.promptTitle,
+      body: texts.promptBody,
+    }));
+  if (routine === null) return prompts;
+
+  const dueAt = (morning: Morning): Instant => reminderFor(routine, morning, zone).at;
+  const reminder = (time: NoticeTime, morning: Morning): Notice => ({
+    time,
+    title: texts.reminderTitle,
+    body: texts.reminderBody
+      .replace('{bed}', formatTime(reminderFor(routine, morning, zone).bed.minute))
+      .replace('{wake}', formatTime(morning.wakeMin)),
+  });
+  const { weekly, dated } = split(outlook, -routine.sleepMin - routine.reminderLeadMin, dueAt);
+  return [
+    ...prompts,
+    ...weekly.map(({ weekday, minute, morning }) => reminder({ kind: 'weekly', weekday, minute }, morning)),
+    ...dated
+      .slice(0, DATED_MORNINGS)
+      .map((morning) => reminder({ kind: 'dated', ...wallTimeAt(dueAt(morning), zone) }, morning)),
+  ];
+}
