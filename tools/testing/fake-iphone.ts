@@ -64,7 +64,8 @@ export class FakeSystem implements SystemAlarms {
 
   private async add(id: string, time: AlarmTime, title: string): Promise<boolean> {
     if (!/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/.test(id)) throw new Error(`Not a UUID: ${id}`);
-    if (this.alarms.has(id) || this.allowed !== 'granted' || this.failsAfter-- <= 0) throw new Error('Refused');
+    if (this.alarms.has(id) || this.allowed !== 'granted' || this.failsAfter-- <= 0)
+      throw new Error('Refused');
     if (this.alarms.size >= this.limit) return false;
     this.changes++;
     this.alarms.set(id, { time, title, sounding: false });

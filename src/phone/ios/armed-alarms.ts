@@ -1,6 +1,6 @@
 // Brings the system's alarms into line with a plan, and remembers which it holds.
 import * as v from 'valibot';
-import { RING_LIMIT } from '@/domain/schedule';
+import { RING_LIMIT, type Cue } from '@/domain/schedule';
 import { later, MINUTE, type Instant, type Moment, type Zone } from '@/domain/time';
 import type { Shelf } from '../saved-player';
 import type { AlarmPlan } from './alarm-plan';
@@ -30,27 +30,28 @@ export class ArmedAlarms {
   async match(
     plan: AlarmPlan,
     held: Record<string, boolean>,
-    ringing: boolean,
+    cue: Cue | null,
     { now, zone }: Moment,
   ): Promise<void> {
     this.ids = new Set(Object.keys(held));
     this.save();
+    const ringing = cue?.kind === 'ring';
     const isDue = (id: string, fromMs: number, toMs: number): boolean =>
       soundsWithin(timeOf(id), later(now, fromMs), later(now, toMs), zone);
     // The app's own sound may be inaudible, so a ring keeps the alarm that is sounding it or is about to.
     const spared = (id: string): boolean => ringing && (held[id] === true || isDue(id, -MINUTE, 0));
     const stale = [...this.ids].filter((id) => !plan.alarms.has(id) && !spared(id));
-    const soon = stale.filter((id) => isDue(id, 0, RING_LIMIT));
-    const distant = stale.filter((id) => !soon.includes(id));
+    const finished = stale.filter((id) => cue === null && isDue(id, 0, RING_LIMIT));
+    const replaced = stale.filter((id) => !finished.includes(id));
 
     try {
       // The sleeper is waiting for this one, and it disarms nothing. If it fails, the arming still goes on.
       if (!ringing && Object.values(held).includes(true)) await this.system.silence().catch(() => {});
-      await this.addAll(plan, [...soon, ...distant], spared);
-      for (const id of distant) await this.cancel(id);
+      await this.addAll(plan, [...finished, ...replaced], spared);
+      for (const id of replaced) await this.cancel(id);
     } finally {
-      // After a failure the old mornings are better than none, but a finished one must not come back.
-      for (const id of soon) await this.cancel(id);
+      // After a failure old alarms are better than none, but a finished morning must not come back.
+      for (const id of finished) await this.cancel(id);
     }
   }
 

@@ -51,8 +51,8 @@ class Iphone {
   away(time) {
     this.engine?.close();
     this.engine = null;
-    jest.clearAllTimers();
     this.system.pass(Date.now(), utc(time));
+    jest.clearAllTimers();
     jest.setSystemTime(utc(time));
     return this;
   }
@@ -99,7 +99,10 @@ beforeEach(() => {
 
 test('it comes back until the task is done, which is graded from the armed instant', async () => {
   expect((await phone.open()).alarmSet).toBe(true);
-  expect((await phone.away('02-02T09:50').open()).phase).toMatchObject({ kind: 'ringing', since: utc('02-02T09:45') });
+  expect((await phone.away('02-02T09:50').open()).phase).toMatchObject({
+    kind: 'ringing',
+    since: utc('02-02T09:45'),
+  });
   expect([phone.appSounds, phone.system.sounding]).toEqual([true, true]);
   await phone.stay('02-02T09:52');
   await phone.act('finishTask');
@@ -135,7 +138,7 @@ test('a snooze is quiet, then rings with follow-ups until the hour is up', async
 });
 
 test('an unanswered prompt rings again with the app dead', async () => {
-  await phone.act('changeSettings', { changes: { confirmEnabled: true } });
+  await phone.act('settings', { change: { confirmEnabled: true } });
   await phone.away('02-02T09:46').act('finishTask');
   expect(phone.notices[0].time).toEqual({ kind: 'instant', at: utc('02-02T09:51') });
   expect(phone.away('02-02T12:00').heard('02-02').join(' ')).toBe(
@@ -152,12 +155,16 @@ test('a test alarm goes through the system and logs nothing', async () => {
 });
 
 test.each([
-  ['skip', '02-01T20:00'],
-  ['alreadyUp', '02-02T09:00'],
-])('%s silences that morning alone', async (type, time) => {
+  ['skipNext', '02-01T20:00'],
+  ['finishTask', '02-02T09:00'],
+])('%s beforehand silences that morning alone', async (type, time) => {
   await phone.away(time).act(type);
   phone.away('02-10T12:00');
-  expect(['02-02', '02-03', '02-09'].map((date) => phone.heard(date)[0])).toEqual([undefined, '09:45', '09:45']);
+  expect(['02-02', '02-03', '02-09'].map((date) => phone.heard(date)[0])).toEqual([
+    undefined,
+    '09:45',
+    '09:45',
+  ]);
 });
 
 test('a dated pause ends with no need to open the app', async () => {
@@ -190,7 +197,7 @@ test('launching with an unchanged schedule changes no alarm', async () => {
 
 test('changes made faster than the system answers end as the last one says', async () => {
   await phone.open();
-  for (const type of ['skip', 'skip', 'skip']) {
+  for (const type of ['skipNext', 'skipNext', 'skipNext']) {
     phone.engine.act({ type });
     await Promise.resolve();
   }
@@ -224,16 +231,28 @@ describe('the system’s limit', () => {
   });
 });
 
-test.each([0, 1, 5])('a failure after %i additions is shown, leaves an alarm, and is retried', async (failsAfter) => {
-  await install({}, { successesPerStep: 1 });
+test.each([0, 1, 5])(
+  'a failure after %i additions is shown, leaves an alarm, and is retried',
+  async (failsAfter) => {
+    await install({}, { successesPerStep: 1 });
+    await phone.away('02-02T09:46').open();
+    phone.system.failsAfter = failsAfter;
+    await phone.act('finishTask');
+    expect(phone.engine.snapshot.health.arm).toBe('failed');
+    phone.away('02-03T09:46');
+    expect([phone.heard('02-02'), phone.heard('02-03')[0]]).toEqual([
+      ['09:45'],
+      failsAfter ? '09:30' : '09:45',
+    ]);
+    phone.system.failsAfter = Infinity;
+    expect((await phone.open()).alarmSet).toBe(true);
+  },
+);
+
+test('a failure during a ring keeps the follow-ups that were armed', async () => {
+  phone.system.failsAfter = 0;
   await phone.away('02-02T09:46').open();
-  phone.system.failsAfter = failsAfter;
-  await phone.act('finishTask');
-  expect(phone.engine.snapshot.health.arm).toBe('failed');
-  phone.away('02-03T09:46');
-  expect([phone.heard('02-02'), phone.heard('02-03')[0]]).toEqual([['09:45'], failsAfter ? '09:30' : '09:45']);
-  phone.system.failsAfter = Infinity;
-  expect((await phone.open()).alarmSet).toBe(true);
+  expect(phone.away('02-02T12:00').heard('02-02')).toEqual(WHOLE_HOUR);
 });
 
 test('without the permission no alarm is shown, mornings are neutral, and granting it arms', async () => {

@@ -112,9 +112,9 @@ export class IosAlarms implements Alarms {
     const { state, ...moment } = this.advance();
     if (state.schedule === null) return;
     const outlook = outlookOf(state.schedule, moment);
-    const ringing = presentCue(state)?.kind === 'ring';
+    const cue = presentCue(state);
     try {
-      if (held !== null) await this.armed.match(planAlarms(state.schedule, outlook), held, ringing, moment);
+      if (held !== null) await this.armed.match(planAlarms(state.schedule, outlook), held, cue, moment);
     } finally {
       await this.parts.notices.match(state.schedule, outlook);
     }

@@ -11,7 +11,9 @@ import { timeOf } from './alarm-time';
 import { planNotices } from './notice-plan';
 import { outlookOf } from './outlook';
 
-const ZONES = ['UTC', 'America/New_York', 'Europe/Berlin', 'Australia/Lord_Howe', 'Asia/Kathmandu'].map(intlZone);
+const ZONES = ['UTC', 'America/New_York', 'Europe/Berlin', 'Australia/Lord_Howe', 'Asia/Kathmandu'].map(
+  intlZone,
+);
 const RUNS = { seed: 3, numRuns: 150 };
 const maybe = (arbitrary) => fc.option(arbitrary, { freq: 2 });
 
@@ -50,7 +52,8 @@ const cases = fc
 function playersRings({ schedule, moment: { now, zone } }, upTo) {
   const reading = (at) => ({ now: at, zone, bootId: '', uptimeMs: at });
   let state = arm(newPlayer(reading(now)), schedule);
-  for (let at = nextWake(state, zone); at <= upTo; at = nextWake(state, zone)) state = play(state, reading(at)).state;
+  for (let at = nextWake(state, zone); at <= upTo; at = nextWake(state, zone))
+    state = play(state, reading(at)).state;
   return state.events.map(({ at }) => at);
 }
 
@@ -68,7 +71,9 @@ test('for four weeks unopened, the system rings whenever the player would, and a
       const rings = playersRings(given, upTo);
       const { heard } = planned(given, upTo);
       expect(rings.filter((at) => !heard.has(at))).toEqual([]);
-      const allowed = new Set(rings.flatMap((at) => [0, ...FOLLOW_UPS].map((minutes) => at + minutes * MINUTE)));
+      const allowed = new Set(
+        rings.flatMap((at) => [0, ...FOLLOW_UPS].map((minutes) => at + minutes * MINUTE)),
+      );
       expect([...heard].filter((at) => !allowed.has(at))).toEqual([]);
     }),
     RUNS,
@@ -90,7 +95,11 @@ test('the next ring comes first in the plan, and has every follow-up', () => {
 test('with nothing out of the ordinary, it still rings a year on', () => {
   fc.assert(
     fc.property(cases, ({ moment, schedule: { routine, ...rest } }) => {
-      const schedule = { ...rest, holds: [], routine: { ...routine, skips: [], oneOff: null, notBefore: null } };
+      const schedule = {
+        ...rest,
+        holds: [],
+        routine: { ...routine, skips: [], oneOff: null, notBefore: null },
+      };
       const { target } = nextMorning(schedule, moment.now + 365 * DAY, moment.zone);
       expect(planned({ schedule, moment }, target).heard.has(target)).toBe(true);
     }),
@@ -104,12 +113,18 @@ test('reminders come when the player would send them, with that night’s times,
       const { now, zone } = moment;
       const upTo = first + 26 * DAY;
       const expected = [];
-      for (let one = nextReminder(schedule, now, zone); one.at <= upTo; one = nextReminder(schedule, one.at, zone))
+      for (
+        let one = nextReminder(schedule, now, zone);
+        one.at <= upTo;
+        one = nextReminder(schedule, one.at, zone)
+      )
         expected.push(`${one.at} ${one.bed.minute} ${one.morning.wakeMin}`);
       const notices = planNotices(schedule, outlookOf(schedule, moment), String);
       const sent = notices.flatMap(({ time, body }) => {
         const when =
-          time.kind === 'dated' ? { kind: 'fixed', at: instantOf(time, zone) } : { ...time, weekdays: [time.weekday] };
+          time.kind === 'dated'
+            ? { kind: 'fixed', at: instantOf(time, zone) }
+            : { ...time, weekdays: [time.weekday] };
         return soundings(when, now, upTo, zone).map((at) => `${at} ${body}`);
       });
       expect(sent.sort()).toEqual(expected);
