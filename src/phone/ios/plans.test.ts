@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { addDays, DAY, HOUR, instantOf, MINUTE, today, WEEKDAYS } from '@/domain/time';
 import { nextMorning, nextReminder } from '@/domain/upcoming';
