@@ -122,6 +122,12 @@ test('an open app rings by itself, and leaves the system’s alert sounding', as
   expect(phone.heard('02-02')).toEqual(WHOLE_HOUR);
 });
 
+test('a one-time alarm is not cancelled while it sounds the ring', async () => {
+  await phone.act('oneOff', { wakeMin: 9 * 60 });
+  await phone.away('02-02T09:01:30').open();
+  expect([phone.appSounds, phone.system.sounding]).toEqual([true, true]);
+});
+
 test('a year unopened rings every morning with its follow-ups, and logs each once', async () => {
   phone.away('12-31T12:00');
   expect(phone.heard('12-31')).toEqual(WHOLE_HOUR);

@@ -1,6 +1,14 @@
 // Which notifications a schedule calls for: at most 36, of the 64 that iOS keeps.
 import type { Morning, Schedule } from '@/domain/schedule';
-import { wallTimeAt, type Instant, type MinuteOfDay, type WallTime, type Weekday } from '@/domain/time';
+import {
+  instantOf,
+  wallTimeAt,
+  type Instant,
+  type MinuteOfDay,
+  type WallTime,
+  type Weekday,
+  type Zone,
+} from '@/domain/time';
 import { reminderFor } from '@/domain/upcoming';
 import { DATED_MORNINGS, split, type Outlook } from './outlook';
 
@@ -13,6 +21,12 @@ export interface Notice {
   readonly time: NoticeTime;
   readonly title: string;
   readonly body: string;
+}
+
+/** A wall time follows the zone, but cannot name the second turn of an hour that comes twice. */
+function once(at: Instant, zone: Zone): NoticeTime {
+  const wall = wallTimeAt(at, zone);
+  return instantOf(wall, zone) === at ? { kind: 'dated', ...wall } : { kind: 'instant', at };
 }
 
 export function planNotices(
@@ -42,8 +56,6 @@ export function planNotices(
   return [
     ...prompts,
     ...weekly.map(({ weekday, minute, morning }) => reminder({ kind: 'weekly', weekday, minute }, morning)),
-    ...dated
-      .slice(0, DATED_MORNINGS)
-      .map((morning) => reminder({ kind: 'dated', ...wallTimeAt(dueAt(morning), zone) }, morning)),
+    ...dated.slice(0, DATED_MORNINGS).map((morning) => reminder(once(dueAt(morning), zone), morning)),
   ];
 }

@@ -122,9 +122,9 @@ test('reminders come when the player would send them, with that night’s times,
       const notices = planNotices(schedule, outlookOf(schedule, moment), String);
       const sent = notices.flatMap(({ time, body }) => {
         const when =
-          time.kind === 'dated'
-            ? { kind: 'fixed', at: instantOf(time, zone) }
-            : { ...time, weekdays: [time.weekday] };
+          time.kind === 'weekly'
+            ? { ...time, weekdays: [time.weekday] }
+            : { kind: 'fixed', at: time.at ?? instantOf(time, zone) };
         return soundings(when, now, upTo, zone).map((at) => `${at} ${body}`);
       });
       expect(sent.sort()).toEqual(expected);
@@ -132,4 +132,20 @@ test('reminders come when the player would send them, with that night’s times,
     }),
     RUNS,
   );
+});
+
+test('a dated reminder in the hour that comes twice is sent at the right one', () => {
+  const moment = { now: Date.parse('2027-10-20'), zone: intlZone('Europe/Berlin') };
+  const [{ schedule }] = fc.sample(cases, { seed: 1, numRuns: 1 });
+  const night = {
+    wakeMin: 600,
+    sleepMin: 420,
+    freeDays: [],
+    skips: [],
+    oneOff: null,
+    notBefore: '2027-10-31',
+  };
+  const paused = { ...schedule, holds: [], routine: { ...schedule.routine, ...night } };
+  const [{ time }] = planNotices(paused, outlookOf(paused, moment), String);
+  expect(time).toEqual({ kind: 'instant', at: Date.parse('2027-10-31T01:30Z') });
 });
