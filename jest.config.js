@@ -1,5 +1,6 @@
 const alias = { '^@/(.*)$': '<rootDir>/src/$1' };
 
+/** @param {string} platform */
 const phone = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {

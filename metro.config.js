@@ -8,9 +8,8 @@ const LEFT_OUT = /^react-native-(reanimated|worklets)($|\/)/;
 config.resolver.resolveRequest = (context, name, platform) => {
   // On iOS, audio-api is compiled against worklets whenever they are installed, and crashes unless they have started.
   const needed = platform === 'ios' && name.startsWith('react-native-worklets');
-  if (LEFT_OUT.test(name) && !needed)
-    return { type: 'sourceFile', filePath: require.resolve('./tools/commands/left-out.js') };
-  return context.resolveRequest(context, name, platform);
+  // A name that resolves to nothing: an optional import goes without, and any other fails the build.
+  return context.resolveRequest(context, LEFT_OUT.test(name) && !needed ? 'left-out' : name, platform);
 };
 
 module.exports = config;

@@ -18,8 +18,13 @@ function endedIfOver(state: State, now: Instant): Decision {
 }
 
 /** A schedule that could not be replaced may play a morning that is no longer wanted, or play one again. */
-function isWanted({ plan, holds }: State, { target, day, date }: Morning): boolean {
-  if (plan === null || plan.skips.includes(day) || holds.some((hold) => hold.target === target)) return false;
+function isWanted(
+  { plan, holds, handledUpTo }: State,
+  { target, day, date }: Morning,
+  now: Instant,
+): boolean {
+  const seen = (target <= handledUpTo && handledUpTo <= now) || holds.some((hold) => hold.target === target);
+  if (plan === null || seen || plan.skips.includes(day)) return false;
   return plan.pause === null || (plan.pause.until !== null && plan.pause.until <= date);
 }
 
@@ -46,6 +51,7 @@ function clockChanged(state: State, now: Instant, shiftMs: number): Decision {
     state: {
       ...shifted,
       holds: holdsAfterClockWentBack(state.holds, now),
+      handledUpTo: Math.min(state.handledUpTo, now) as Instant,
       unseen: erased ? null : state.unseen,
     },
     log: [{ kind: 'eraseMissedAfter', instant: now }],
@@ -111,8 +117,8 @@ export function catchUp(before: State, events: readonly PhoneEvent[], moment: Mo
       const { kind } = phaseOf(state, event.at);
       if (kind === 'testRinging') state = { ...state, testAt: null };
       if (kind === 'ringing') take(unanswered(state, event.at, { gaveUp: true }));
-    } else if (isWanted(state, event.morning) && (event.kind === 'rang' || state.promised)) {
-      take(madeRoom(state, event.at));
+    } else if (isWanted(state, event.morning, moment.now) && (event.kind === 'rang' || state.promised)) {
+      take(madeRoom({ ...state, handledUpTo: event.morning.target }, event.at));
       state = opened(state, event.morning, {
         kind: 'waking',
         rangMs: event.at - event.morning.target,

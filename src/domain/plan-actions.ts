@@ -48,7 +48,7 @@ export function savePlan(
   if (!isValidPlanInput(input)) return null;
   const plan = state.plan === null ? newPlan(input) : editedPlan(state.plan, input);
   const holds = input.startWake === state.plan?.startWake ? state.holds : [];
-  const saved: State = { ...state, plan, holds, unseen: null };
+  const saved: State = { ...state, plan, holds, unseen: null, noticeAccepted: true };
   const ringsToday = nextAlarm(saved, moment)?.date === today(moment);
   return startTomorrow && ringsToday ? withNextSkipped(saved, plan, moment) : saved;
 }

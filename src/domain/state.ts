@@ -32,6 +32,8 @@ export interface State {
   readonly open: OpenMorning | null;
   readonly unseen: Unseen | null;
   readonly holds: readonly Hold[];
+  /** Targets up to here have been dealt with, even if starting afresh has dropped their holds. */
+  readonly handledUpTo: Instant;
   /** When the test alarm rings. */
   readonly testAt: Instant | null;
   readonly wentToBedAt: Instant | null;
@@ -52,6 +54,7 @@ export const FIRST_STATE: State = {
   open: null,
   unseen: null,
   holds: [],
+  handledUpTo: 0 as Instant,
   testAt: null,
   wentToBedAt: null,
   lastEvent: 0,

@@ -1,4 +1,6 @@
-import { TestLife } from '../../tools/simulate/test-life';
+import { play, presentCue } from '@/phone/player';
+import { intlZone } from '../../tools/simulate/intl-zone';
+import { planInput, TestLife } from '../../tools/simulate/test-life';
 
 const answered = () => new Promise(setImmediate);
 
@@ -82,4 +84,34 @@ test('giving up outside the app logs the morning and leaves tomorrow armed', () 
   expect(life.phone.sounding).toBe(false);
   expect(life.at('2027-02-03T09:45').phone.sounding).toBe(true);
   expect(life.app.history.all()).toMatchObject([{ outcome: 'missed', gaveUp: true }]);
+});
+
+test('a phone that takes no schedule still falls silent when the task is done, and the success stands', async () => {
+  const life = new TestLife().at('2027-02-02T09:46');
+  jest.spyOn(life.phone, 'arm').mockRejectedValue(new Error('refused'));
+  life.act({ type: 'finishTask' });
+  await answered();
+  expect(life.phone.sounding).toBe(false);
+  expect(life.outcomes).toEqual(['2027-02-02 success']);
+});
+
+test('a phone that restarts from an old record cannot log a morning again, even after a fresh start', () => {
+  const life = new TestLife();
+  const old = life.phone.state;
+  life.wake().act({ type: 'savePlan', input: planInput('03:00', '09:00', '07:00') });
+  life.powerOff();
+  life.phone.state = old;
+  expect(life.at('2027-02-02T12:00').outcomes).toEqual(['2027-02-02 success']);
+});
+
+test('a change of zone or clock that was never announced does not swallow the alarm that finds it', () => {
+  const { phone } = new TestLife();
+  const reading = { ...phone.reading(), now: Date.parse('2027-02-02T09:45:01Z'), byAlarm: true };
+  const onTime = { ...reading, uptimeMs: reading.now - phone.state.bootedAt };
+  for (const changed of [
+    { ...onTime, zone: intlZone('Europe/London') },
+    { ...onTime, uptimeMs: onTime.uptimeMs - 5000 },
+  ]) {
+    expect(presentCue(play(phone.state, changed).state)?.kind).toBe('ring');
+  }
 });

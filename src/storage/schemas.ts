@@ -142,6 +142,7 @@ export const stateFields: Fields<State> = {
     }),
   ),
   holds: v.array(v.object({ target: instant, missed: v.boolean(), oneOff: v.boolean() })),
+  handledUpTo: instant,
   testAt: v.nullable(instant),
   wentToBedAt: v.nullable(instant),
   lastEvent: count,

@@ -73,7 +73,7 @@ interface ChoiceProps<Value> extends Control<Value | null> {
   readonly labelHidden?: boolean;
 }
 
-export function Choice<const Value>(
+export function Choice<Value>(
   props: Omit<ChoiceProps<Value>, 'onChange'> & Pick<Control<Value>, 'onChange'>,
 ): ReactNode {
   const { label, hint, options, nameOf, value, onChange, disabled, labelHidden } = props;

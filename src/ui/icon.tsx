@@ -24,7 +24,7 @@ const PATHS = {
   info: `${RING}M12 11v5M12 8v.1`,
   warning: 'M12 4L3 19.5h18zM12 10v4M12 16.8v.1',
   steps: 'M10 6h10M7 12h10M4 18h10',
-  chart: 'M4 4v16h16M8 8l4 4l3-1l4 5',
+  chart: 'M4 4v16h16M8 15l3.5-4l3 2L19 7',
   sliders: 'M4 8h16M4 16h16M9 5v6M15 13v6',
   barcode: 'M4 6v12M8 6v12M10.5 6v12M14.5 6v12M17 6v12M20 6v12',
   torch: 'M7 3h10v4l-2.5 4v10h-5V11L7 7zM7 7h10M12 14v2',

@@ -81,5 +81,5 @@ export function Month({ month, onMonth, hasEarlier, hasLater, renderDay }: Props
 
 const styles = StyleSheet.create({
   week: { flexDirection: 'row' },
-  day: { flex: 1, minHeight: size.tap, alignItems: 'center' },
+  day: { flex: 1, minHeight: size.button, alignItems: 'center' },
 });

@@ -42,6 +42,8 @@ export function Title({
   );
 }
 
+const KEYBOARD_SCROLLS = Platform.OS === 'web' ? ({ tabIndex: 0 } as const) : {};
+
 interface FrameProps {
   readonly children?: ReactNode;
   /** Stays in view below what scrolls. */
@@ -49,18 +51,28 @@ interface FrameProps {
 }
 
 function Frame({
+  header,
   top,
   children,
   footer,
   grow,
-}: FrameProps & { readonly top: ReactNode; readonly grow: boolean }): ReactNode {
+}: FrameProps & {
+  readonly header?: ReactNode;
+  readonly top?: ReactNode;
+  readonly grow: boolean;
+}): ReactNode {
   const { bottom, left, right } = useSafeAreaInsets();
   const { ground, line } = useTheme();
   if (use(Covered)) return null;
   const sides = { paddingLeft: left, paddingRight: right };
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={[layout.fill, { backgroundColor: ground }]}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scroll}>
+      {header}
+      <ScrollView
+        {...KEYBOARD_SCROLLS}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scroll}
+      >
         {top}
         <View style={[sides, grow && styles.scroll]}>
           <View style={[styles.column, styles.body, { paddingBottom: space.xl + (footer ? 0 : bottom) }]}>
@@ -85,7 +97,7 @@ interface ScreenProps extends FrameProps {
 }
 
 export function Screen({ title, onBack = goBack, corner, ...frame }: ScreenProps): ReactNode {
-  const top = (
+  const header = (
     <Line
       gap="xs"
       wrap
@@ -96,7 +108,7 @@ export function Screen({ title, onBack = goBack, corner, ...frame }: ScreenProps
       {corner}
     </Line>
   );
-  return <Frame {...frame} top={top} grow />;
+  return <Frame {...frame} header={header} grow />;
 }
 
 interface SkyScreenProps extends FrameProps {
@@ -122,8 +134,8 @@ const styles = StyleSheet.create({
   scroll: { flexGrow: 1 },
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center', paddingHorizontal: space.page },
   body: { flexGrow: 1, gap: space.l, paddingTop: space.s },
-  header: { paddingBottom: space.s },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  header: { minHeight: size.sleepy, paddingBottom: space.s },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 180, minWidth: 0 },
   back: { marginStart: -space.m },
   footer: { borderTopWidth: 1, paddingTop: space.s },
   sky: { paddingBottom: HORIZON },

@@ -64,7 +64,7 @@ export const Sky = memo(function Sky({
             <Stop offset={1} stopColor={SUN} stopOpacity={0} />
           </RadialGradient>
         </Defs>
-        <Circle cx="70%" cy={sunY} r={96} fill={`url(#glow${id})`} />
+        {!sunless && <Circle cx="70%" cy={sunY} r={96} fill={`url(#glow${id})`} />}
         {!sunless && <Circle cx="70%" cy={sunY} r={26} fill={SUN} />}
       </Svg>
       <Svg

@@ -23,19 +23,37 @@ inline fun <reified T> JsonObject.take(name: String): T = json.fromJson(get(name
 
 fun answer(call: JsonObject): Any? = when (call.take<String>("call")) {
     "play" -> play(call.take("state"), call.take("reading"))
+
     "arm" -> arm(call.take("state"), call.take("schedule"))
+
     "giveUp" -> giveUp(call.take("state"))
+
     "wakeups" -> wakeupsFor(call.take("state"), call.take("sounding"))
+
     "gainAt" -> gainAt(call.take("ms"), call.take("sound"), call.take("softened"))
+
     "output" -> outputFor(call.take("ms"), call.take("sound"), false, call.take("audio"), call.take("canVibrate"))
+
     "checks" -> checksOf(call.take("allowed"), call.take("audio"), call.take("sound"))
+
     "volumeFloor" -> volumeFloor(call.take("audio"), call.take("sound"))
+
     "offset" -> offsetMinutes(call.take("zoneId"), call.take("instant"))
+
     "playerFrom" -> playerFrom(call.take("text"), call.take("reading"))
+
     "worthSaving" -> isWorthSaving(call.take("saved"), call.take("state"))
+
     "reminderText" -> reminderText(call.take("texts"), call.take("reminder"), call.take("muted"), call.take("clock24"))
-    "samples" -> samplesOf(call.take<String?>("file")?.let { File(it).readBytes() }).let { listOf(it.size, it.toSet().size) }
+
+    "samples" -> samplesOf(
+        call.take<String?>("file")?.let {
+            File(it).readBytes()
+        },
+    ).let { listOf(it.size, it.toSet().size) }
+
     "report" -> Report(0, "UTC", emptyList(), null, emptyList())
+
     else -> error("Unknown call: $call")
 }
 

@@ -40,8 +40,10 @@ function ask(calls) {
     `java -Duser.language=en -cp "${folder}/core.jar${delimiter}${GSON}" VectorsKt ${folder}/calls ${folder}/answers`,
   );
   // Kotlin has one class for all events, so it writes the fields that a kind lacks as null.
-  const tidy = (key, value) =>
-    value === null && (key === 'morning' || key === 'shiftMs') ? undefined : value;
+  const tidy = (_, value) =>
+    value?.kind && value.number
+      ? Object.fromEntries(Object.entries(value).filter(([, field]) => field !== null))
+      : value;
   return readFileSync(`${folder}/answers`, 'utf8')
     .trim()
     .split('\n')

@@ -31,19 +31,22 @@ export class Witness {
   private mayWipe = false;
   private eraseAfter = Infinity;
   /** Starting afresh, or setting the clock back, lets an instant that has a result come round again. */
-  private repeatable = new Set<number>();
+  private readonly seen = new Set<number>();
+  private readonly repeatable = new Set<number>();
 
   constructor(private readonly phone: SimulatedPhone) {}
 
   onMorning(morning: Morning, rang: boolean): void {
     const { phone } = this;
     this.mornings++;
+    this.seen.add(morning.target);
     if (this.mayWipe || this.eraseAfter !== Infinity || !this.inStep) this.opened = [];
     const twin = this.opened.find(({ target }) =>
       morning.oneOff ? target === morning.target : Math.abs(target - morning.target) < 12 * HOUR,
     );
     hold('no morning rings twice', twin === undefined, () => [twin, morning]);
-    this.opened = [...this.opened.slice(-3), morning];
+    // A schedule that could not be replaced may ring a morning that the sleeper has since called off.
+    if (this.inStep) this.opened = [...this.opened.slice(-3), morning];
     const wall = (((morning.target / 60_000 + phone.zone.offsetAt(morning.target)) % 1440) + 1440) % 1440;
     const gap =
       phone.zone.offsetAt(morning.target) -
@@ -107,6 +110,7 @@ export class Witness {
   onScreen(app: Snapshot, durable: boolean): void {
     const { plan, open } = app.state;
     const results = app.history.all();
+    for (const morning of [results.at(-1), open?.morning]) if (morning) this.seen.add(morning.target);
     const keys = new Set(results.map(keyOf));
     const lost = this.results.find(
       (result) =>
@@ -130,12 +134,8 @@ export class Witness {
     this.inStep = durable && app.health.arm === 'accepted';
     if (app.health.arm === 'accepted') this.checkArmed(app);
     if (!durable) return;
-    if (
-      open !== null &&
-      !this.opened.some(({ target }) => target === open.morning.target) &&
-      open.stage.rangMs === null
-    )
-      this.opened.push(open.morning);
+    const early = open?.stage.rangMs === null ? open.morning : null;
+    if (early && !this.repeatable.has(early.target) && !this.opened.includes(early)) this.opened.push(early);
     this.owed.forEach((target) => target !== open?.morning.target && this.owed.delete(target));
     if (this.eraseAfter !== Infinity) this.owed.clear();
     this.results = results;
@@ -145,7 +145,7 @@ export class Witness {
   }
 
   private allowRepeats(): void {
-    for (const { target } of [...this.results, ...this.opened]) this.repeatable.add(target);
+    for (const target of this.seen) if (target > this.phone.reading().now) this.repeatable.add(target);
     this.opened = [];
   }
 

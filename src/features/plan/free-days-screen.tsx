@@ -45,9 +45,9 @@ export function FreeDaysScreen(): ReactNode {
         ))}
       </Line>
       <Section>
-        <Choice
+        <Choice<'noAlarm' | 'lieIn'>
           label={t('free.mode')}
-          options={['noAlarm', 'lieIn'] as const}
+          options={['noAlarm', 'lieIn']}
           nameOf={(mode) => t(`free.${mode}`)}
           value={lieInMin === null ? 'noAlarm' : 'lieIn'}
           disabled={disabled}

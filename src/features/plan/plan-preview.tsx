@@ -33,9 +33,11 @@ export function PlanPreview({ input, startTomorrow, onStartTomorrow }: Props): R
     <Column aria-live="polite">
       <Text variant="figure">{t('form.steps', { count: totalSteps(plan) })}</Text>
       <Column gap="xs">
-        {[step.shiftMin, (step.shiftMin + shiftOf(plan)) / 2, shiftOf(plan)].map((shiftMin, index) => (
-          <NightBar key={index} plan={plan} shiftMin={shiftMin} faint={index > 0} />
-        ))}
+        {[...new Set([step.shiftMin, (step.shiftMin + shiftOf(plan)) / 2, shiftOf(plan)])].map(
+          (shiftMin, index) => (
+            <NightBar key={index} plan={plan} shiftMin={shiftMin} faint={index > 0} />
+          ),
+        )}
       </Column>
       <Column gap="xs">
         <Text variant="strong">

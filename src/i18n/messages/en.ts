@@ -33,14 +33,13 @@ export const en = {
   'time.tomorrow': 'tomorrow',
   'time.yesterday': 'yesterday',
   'time.dayAt': '{day} at {time}',
-  'time.range': '{from} to {to}',
   'time.choose': 'Choose a time',
   'time.example': 'e.g. {time}',
   'time.reading': 'Read as {time}',
   'time.missing': 'Enter a time, such as {example}.',
   'time.unreadable': '“{text}” is not a time. Try {example}.',
 
-  'welcome.title': 'Earlier mornings, 15 minutes at a time',
+  'welcome.title': 'Earlier mornings, 15\u00a0minutes at a time',
   'welcome.steps': 'Your bedtime and alarm move in small, gentle steps.',
   'welcome.task': 'The alarm stops only when you do a short task.',
   'welcome.private': 'No account. Nothing leaves this device.',
@@ -78,7 +77,6 @@ export const en = {
   'form.discard': 'Leave',
   'form.keepEditing': 'Keep editing',
 
-  'home.title': 'Home',
   'home.emptyTitle': 'No plan yet',
   'home.emptyBody':
     'Say when you sleep now and when you would like to wake. The rest goes 15 minutes at a time.',
@@ -202,7 +200,6 @@ export const en = {
   'settings.confirm': 'Wake confirmation',
   'settings.confirmHint': 'Asks “Still awake?”, and rings again if you don’t answer',
   'settings.confirmDelay': 'Ask after',
-  'settings.more': 'More',
 
   'barcodes.title': 'Barcodes',
   'barcodes.emptyTitle': 'No barcodes yet',
@@ -344,7 +341,6 @@ export const en = {
   'check.unknown': 'Check it yourself',
   'check.fix': 'Fix',
   'check.allow': 'Allow',
-  'check.fixNamed': '{action}: {name}',
   'check.test': 'Test alarm in one minute',
   'check.testPending': 'The test rings within a minute. Leave the device as you would at night.',
   'check.cancelTest': 'Cancel the test',
@@ -386,8 +382,7 @@ export const en = {
     'The browser may clear your history if space runs low. Installing the app or a backup guards against that.',
 
   'permissions.title': 'Let it wake you',
-  'permissions.intro':
-    'The alarm needs your permission for a few things. You can change them later in Alarm check.',
+  'permissions.intro': 'Allow what the alarm needs. You can change it later in Alarm check.',
   'permissions.browser':
     'In a browser, the alarm rings only while this page is open and the device is awake. At night, leave it in Bedside mode and plugged in.',
   'permissions.continue': 'Continue',

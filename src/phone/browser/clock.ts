@@ -27,9 +27,11 @@ export function readingFor({ cursor, bootedAt }: PlayerState): Reading {
   const reading = wallReading();
   const { now } = reading;
   const ticks = performance.now();
+  let jump = 0;
+  if (last === undefined && now < cursor - TOLERANCE) jump = now - cursor;
   // Another tab may have seen the jump first and moved `bootedAt`.
-  const sinceLast = last?.bootedAt === bootedAt ? now - last.now - (ticks - last.ticks) : now - cursor;
-  const jump = now < cursor - TOLERANCE ? Math.round(Math.min(sinceLast, now - cursor)) : 0;
+  if (last?.bootedAt === bootedAt && now < last.now - TOLERANCE)
+    jump = Math.round(now - last.now - (ticks - last.ticks));
   last = { now, ticks, bootedAt: bootedAt + jump };
   return { ...reading, uptimeMs: now - bootedAt - jump };
 }

@@ -1,0 +1,195 @@
+import { TestLife } from '../tools/simulate/test-life';
+import { expect, life, test } from './support/app';
+import { expectSilence, expectSound } from './support/audio';
+import { livedAWhile } from './support/tour';
+
+test('“I’m already up” is offered in the last hour, counts, and silences that morning', async ({
+  app,
+  page,
+}) => {
+  await app.resume(life().at('2027-02-02T08:44'));
+  await expect(app.button('I’m already up')).toHaveCount(0);
+  await app.at('2027-02-02T09:15');
+  await app.tap('I’m already up');
+  await app.hold();
+  await app.sees('Up 30 min before the alarm');
+  await app.sees(/Last caffeine16:45/);
+  await app.tap('Done');
+  await app.at('2027-02-02T09:45');
+  await expectSilence(page);
+  await app.figure('Streak', '1');
+});
+
+test('a skip can be undone; a skipped morning is silent and keeps the streak', async ({ app, page }) => {
+  await app.resume(life().wake());
+  for (const undo of [true, false]) {
+    await app.tap('Change the next alarm');
+    await app.tap('Skip the next alarm');
+    await app.sees('Wake Thu 4 Feb');
+    if (undo) await app.tap('Undo');
+  }
+  await app.at('2027-02-03T09:45');
+  await expectSilence(page);
+  await app.figure('Streak', '1');
+  await app.lacks('Undo');
+});
+
+test('a one-off time moves the next morning only', async ({ app, page }) => {
+  await app.resume(life().at('2027-02-02T07:00'));
+  await app.tap('Change the next alarm');
+  await page.getByLabel('One-off wake time').fill('6:30');
+  await app.tap('Move this alarm only');
+  await app.sees('That time has already passed.');
+  await page.getByLabel('One-off wake time').fill('11');
+  await app.sees('It will ring today at 11:00. That counts for your streak, but not for the step.');
+  await app.tap('Move this alarm only');
+  await app.at('2027-02-02T11:00');
+  await app.wake();
+  await app.sees('It counts for your streak');
+  await app.sees(/^Wake tomorrow09:45$/);
+});
+
+test('a free day has no alarm, or a lie-in', async ({ app, page }) => {
+  await app.resume(life(), 'plan');
+  await app.tap(/^Free days/);
+  await page.getByRole('checkbox', { name: 'Tuesday' }).click();
+  await page.goto('./');
+  await app.sees('Wake Wed 3 Feb');
+  await page.goto('plan/free-days');
+  await app.choose('Lie-in');
+  await app.tap('More: Lie-in length');
+  await app.tap('Back');
+  await app.sees(/^Wake tomorrow11:00$/);
+  await app.at('2027-02-02T11:00');
+  await expectSound(page);
+});
+
+test('after three hard mornings Home offers to go back or stay', async ({ app }) => {
+  await app.resume(life().wake(2).at('2027-02-06T12:00'));
+  await expect(app.button('Stay on this step')).toBeVisible();
+  await app.tap('Go back a step');
+  await app.sees('Step 1 of 12');
+  await app.lacks('The last few mornings were hard');
+});
+
+test('staying holds the step, and the plan can go back one', async ({ app }) => {
+  await app.resume(life().wake(3), 'plan');
+  await app.flip('Stay on this step');
+  await app.at('2027-02-05T09:30');
+  await app.wake();
+  await app.sees('You are staying on step 2');
+  await app.tap('Done');
+  await app.tap('Plan');
+  await app.tap('Go back a step');
+  await app.page.getByRole('dialog').getByRole('button', { name: 'Go back a step' }).click();
+  await app.tap('Back');
+  await app.sees('Step 1 of 12');
+});
+
+test('practice is silent and logs nothing', async ({ app, page }) => {
+  await app.resume(life().at('2027-02-02T09:00'), 'settings');
+  await app.tap('Practise this task');
+  await app.hold();
+  await app.sees('Nothing was logged');
+  await expectSilence(page);
+  await page.goto('progress');
+  await app.sees('No mornings logged yet.');
+});
+
+test.describe('on a phone’s browser', () => {
+  test.use({ userAgent: 'Mozilla/5.0 (Linux; Android 16) Chrome/150 Mobile' });
+
+  test('vibrate first keeps the sound back for a minute', async ({ app, page }) => {
+    await page.addInitScript(() => (navigator.vibrate = (ms) => Boolean((window.buzzed = ms))));
+    await app.resume(life(), 'settings');
+    await app.flip('Vibrate first');
+    await app.at('2027-02-02T09:45');
+    await expect.poll(() => page.evaluate(() => window.buzzed)).toBeGreaterThan(0);
+    await expectSilence(page);
+    await page.clock.fastForward('01:00');
+    await expectSound(page);
+  });
+});
+
+test('“Going to bed” reaches Progress, and three short nights suggest staying', async ({ app }) => {
+  await app.resume(life({}, { successesPerStep: 5 }));
+  await expect(app.button('Going to bed')).toHaveCount(0);
+  for (const day of ['02', '03', '04']) {
+    await app.at(`2027-02-${day}T04:00`);
+    await app.tap('Going to bed');
+    await app.at(`2027-02-${day}T09:45`);
+    await app.wake();
+    await app.tap('Done');
+  }
+  await app.sees('Several nights were much shorter');
+  await app.tap('Stay on this step');
+  await app.sees('Staying on this step');
+  await app.tap('Progress');
+  await app.sees('In bed 04:00');
+});
+
+test.describe('in London', () => {
+  test.use({ timezoneId: 'Europe/London' });
+
+  test('a shorter night is noticed, with skip and pause at hand', async ({ app }) => {
+    await app.resume(new TestLife({}, 'Europe/London').at('2027-03-27T20:00'));
+    await app.sees('tonight is 1 h shorter');
+    await app.tap('Skip the next alarm');
+    await app.sees('No alarm tomorrow');
+  });
+
+  test('a change of zone is noticed', async ({ app }) => {
+    await app.resume(new TestLife({}, 'America/New_York'));
+    await app.sees('the clock is 5 h ahead');
+    await app.sees('Alarm in 18 h 45 min');
+    await app.tap('Pause');
+    await app.sees('Paused');
+  });
+});
+
+test('Progress tells the story, with a gap for a missed morning', async ({ app, page }) => {
+  await app.resume(livedAWhile(), 'progress');
+  await app.sees(/^1 h 15 minearlier than when you began$/);
+  await app.sees('you reach 07:00 around 15 March 2027');
+  await app.sees('about the same time at weekends');
+  await app.figure('Consistency, 30 days', '88%');
+  await app.sees('Mornings: 14, missed: 1.');
+  expect((await page.getByTestId('actual-line').last().getAttribute('d')).match(/M/g)).toHaveLength(2);
+  for (const range of ['3 months', 'All']) {
+    await app.choose(range);
+    await app.sees('Mornings: 16, missed: 1.');
+  }
+  await expect(page.getByRole('img', { name: 'Fri 5 Feb · Late' })).toBeVisible();
+  await app.tap('Show earlier mornings');
+  await app.sees('22 min after the first ring');
+});
+
+test('six weeks, lived from the first launch to the goal and a new one', async ({ app, page }) => {
+  test.slow();
+  await app.install();
+  await app.onboard('02:00', '10:00', '06:00');
+  await app.tap('Plan');
+  await app.tap(/^Free days/);
+  await page.getByRole('checkbox', { name: 'Sunday' }).click();
+  await app.choose('Lie-in');
+  await page.goto('./');
+  let day = 0;
+  while ((await app.text('You reached your goal').count()) === 0) {
+    if (day++ > 0) await app.tap('Done');
+    const wake = (await app.text(/^Wake tomorrow\d/).innerText()).slice(-5);
+    await app.at(`${new Date(Date.UTC(2027, 1, 1 + day)).toISOString().slice(0, 10)}T${wake}`);
+    await app.sees(`Wake target ${wake}`);
+    if (day % 15 === 0) await page.clock.fastForward('01:00:00');
+    else {
+      if (day % 11 === 0) await page.clock.fastForward('20:00');
+      await app.wake();
+    }
+    await expect(app.button(/^(Done|Keep this time)$/)).toBeVisible();
+  }
+  expect(day).toBe(43);
+  await app.sees('You now wake 4 h earlier');
+  await app.tap('Set a new goal');
+  await page.getByLabel('Goal wake time').fill('05:30');
+  await app.tap('Save plan');
+  await app.sees('Step 16 of 18');
+});

@@ -1,0 +1,158 @@
+// One sleeper's first days, through the real routes and engine, under the iOS and Android presets.
+import { act as inReact, fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { Camera } from 'expo-camera';
+import { Linking, Platform } from 'react-native';
+import { act, engine } from '@/engine/app';
+import { phone } from '@/phone';
+import { planInput } from '../../tools/simulate/test-life';
+
+jest.mock('@/phone', () => require('../../tools/testing/screen-phone'));
+jest.mock('./lazy', () => ({
+  loadScreens: async () => {},
+  lazy: (name) => (props) => require('react').createElement(require('./lazy/screens')[name], props),
+}));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('expo-camera', () => ({
+  CameraView: 'CameraView',
+  Camera: { requestCameraPermissionsAsync: jest.fn() },
+}));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-US' }],
+  getCalendars: () => [{ uses24hourClock: true }],
+}));
+
+const tap = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const sees = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+const open = (initialUrl = '/') => renderRouter('./src/app', { initialUrl });
+const ring = () => inReact(() => phone.runTo(engine().snapshot.next.target));
+
+function withPlan(change = {}) {
+  act({ type: 'savePlan', input: planInput('02:00', '10:00', '07:00') });
+  act({ type: 'settings', change: { taskType: 'hold', ...change } });
+}
+
+afterEach(() =>
+  inReact(() => {
+    phone.checks = [];
+    act({ type: 'giveUp' });
+    act({ type: 'deletePlan' });
+  }),
+);
+
+test('onboarding takes its times from the native picker, asks for permissions, and arms', async () => {
+  phone.checks = [{ id: 'notifications', state: 'blocked' }];
+  await open();
+  await tap('I understand');
+  for (const [label, hour] of [
+    ['Usual bedtime', 2],
+    ['Usual wake time', 10],
+    ['Goal wake time', 7],
+  ]) {
+    await tap(label);
+    await fireEvent(
+      screen.getAllByTestId('time-picker').at(-1),
+      'valueChange',
+      {},
+      new Date(Date.UTC(2027, 0, 15, hour)),
+    );
+  }
+  await sees('Step 1: bed 01:45, wake 09:45');
+  await tap('Save plan');
+  await tap('Allow');
+  expect(phone.fix).toHaveBeenCalledWith('notifications');
+  expect(phone.state.schedule).toMatchObject({
+    routine: { wakeMin: 585 },
+    texts: { reminderBody: 'Bedtime is at {bed}, and the alarm at {wake}.' },
+  });
+});
+
+test('a permission that disappears brings a banner, and no alarm is shown as set', async () => {
+  withPlan();
+  await open();
+  await sees(/^Alarm in/);
+  phone.checks = [
+    { id: 'notifications', state: 'blocked' },
+    { id: 'exactAlarms', state: 'warning' },
+  ];
+  await inReact(() => engine().refresh());
+  await sees('Notifications are denied, so no alarm is set.');
+  await sees(/the alarm may be late/);
+  await sees('No alarm is set');
+});
+
+test('a muted phone is warned of on Home, with the way to the setting, and on the ring', async () => {
+  withPlan();
+  phone.checks = [{ id: 'volume', state: 'warning' }];
+  engine().refresh();
+  await open();
+  await tap('Fix');
+  expect(phone.fix).toHaveBeenCalledWith('volume');
+  await ring();
+  await sees('The phone is muted, so the alarm is vibrating.');
+});
+
+test('a failed scheduling call shows a banner and is retried', async () => {
+  withPlan();
+  await open();
+  const arm = jest.spyOn(phone, 'arm').mockRejectedValue(new Error('refused'));
+  await inReact(async () => act({ type: 'skipNext' }));
+  await sees(/could not be scheduled/);
+  arm.mockRestore();
+  await inReact(() => jest.advanceTimersByTimeAsync(10_000));
+  expect(screen.queryByText(/could not be scheduled/)).toBeNull();
+  expect(phone.state.schedule.routine.skips).toHaveLength(1);
+});
+
+test('a ring puts history out of reach, and a screen reader can do the hold over a lowered sound', async () => {
+  withPlan();
+  await open('/progress');
+  await ring();
+  expect(screen.queryByText('Progress')).toBeNull();
+  await tap('Stop');
+  for (let taps = 0; taps < 4; taps++) {
+    expect(phone.sounding).toBe(true);
+    await fireEvent(screen.getByRole('button', { name: /^Hold for/ }), 'accessibilityAction');
+    await inReact(() => jest.advanceTimersByTimeAsync(3000));
+  }
+  expect(phone.soften).toHaveBeenCalledWith(15_000);
+  expect(phone.sounding).toBe(false);
+  await sees('You’re up on time');
+});
+
+test('the scanner has a torch, ignores an empty value, and takes the product in this platform’s form', async () => {
+  Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  act({ type: 'addBarcode', label: 'Coffee', value: '0036000291452', format: 'ean13' });
+  withPlan({ taskType: 'barcode' });
+  await open();
+  await ring();
+  await tap('Stop');
+  await tap('Torch');
+  const camera = await screen.findByTestId('camera');
+  expect(camera.props.enableTorch).toBe(true);
+  await fireEvent(camera, 'barcodeScanned', { type: 'qr', data: 'null' });
+  expect(screen.queryByText('Wrong code')).toBeNull();
+  await fireEvent(camera, 'barcodeScanned', {
+    type: Platform.OS === 'ios' ? 'ean13' : 'upc_a',
+    data: '036000291452',
+  });
+  expect(phone.sounding).toBe(false);
+  expect(screen.queryByTestId('camera')).toBeNull();
+});
+
+test('a denied camera leads to the device’s settings', async () => {
+  Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  withPlan();
+  await open('/barcodes/add');
+  await tap('Open settings');
+  expect(openSettings).toHaveBeenCalled();
+});
+
+test('settings show only the switches that the platform can honour', async () => {
+  withPlan();
+  await open('/settings');
+  const android = Platform.OS === 'android';
+  expect(screen.queryByText('Minimum alarm volume') !== null).toBe(android);
+  expect(screen.queryByText(/iOS sounds the alarm itself/) !== null).toBe(!android);
+});
