@@ -1,4 +1,3 @@
-import { LocaleProvider, Stack } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import type { Instant } from '@/domain/time';
 import { useApp } from '@/engine/app';
@@ -9,9 +8,9 @@ import { WelcomeScreen } from '@/features/onboarding/welcome-screen';
 import { RingScreen, TestRingScreen } from '@/features/ringing/ring-screen';
 import { TaskScreen } from '@/features/tasks/task-screen';
 import { AppBanners } from '@/features/warnings/app-banners';
-import { rightToLeft, translationLoaded } from '@/i18n';
+import { translationLoaded } from '@/i18n';
+import { Routes } from '@/ui/routes';
 import { Stage } from '@/ui/stage';
-import { useTheme } from '@/ui/theme';
 
 export { CrashScreen as ErrorBoundary } from '@/features/fallbacks/crash-screen';
 
@@ -30,7 +29,7 @@ function useCover(): ReactNode {
   }
   if (state.unseen !== null && state.plan !== null)
     return <ResultScreen unseen={state.unseen} plan={state.plan} />;
-  return state.noticeAccepted || state.plan !== null ? null : <WelcomeScreen />;
+  return state.noticeAccepted ? null : <WelcomeScreen />;
 }
 
 function Covering({ children }: { readonly children: ReactNode }): ReactNode {
@@ -42,7 +41,6 @@ function Covering({ children }: { readonly children: ReactNode }): ReactNode {
 }
 
 export default function Layout(): ReactNode {
-  const { ground } = useTheme();
   const [ready, setReady] = useState(translationLoaded === null);
   useEffect(() => {
     void translationLoaded?.then(() => setReady(true));
@@ -51,10 +49,8 @@ export default function Layout(): ReactNode {
   }, []);
   if (!ready) return null;
   return (
-    <LocaleProvider direction={rightToLeft ? 'rtl' : 'ltr'}>
-      <Covering>
-        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }} />
-      </Covering>
-    </LocaleProvider>
+    <Covering>
+      <Routes />
+    </Covering>
   );
 }

@@ -44,8 +44,11 @@ export function minuteOfDay(minutes: number): MinuteOfDay {
 
 // Wall-clock arithmetic is done as if in UTC, where no day is longer than another.
 function wallTimeOf(wallMs: number): WallTime {
+  // Several times faster than toISOString, and every search for a morning comes through here.
+  const wall = new Date(wallMs);
+  const two = (value: number): string => (value < 10 ? `0${value}` : `${value}`);
   return {
-    date: new Date(wallMs).toISOString().slice(0, 10) as LocalDate,
+    date: `${wall.getUTCFullYear()}-${two(wall.getUTCMonth() + 1)}-${two(wall.getUTCDate())}` as LocalDate,
     minute: minuteOfDay(Math.floor(wallMs / MINUTE)),
   };
 }

@@ -5,9 +5,19 @@ export function preferredLocales(): readonly string[] {
 
 let clock24: boolean | undefined;
 
-/** A browser shows the device's setting only through its locale. */
+/** A browser shows the device's setting only through its locale. The answer is kept, as waking Intl slows start-up. */
 export function uses24HourClock(): boolean {
-  clock24 ??= !new Intl.DateTimeFormat(navigator.language, { hour: 'numeric' }).resolvedOptions().hour12;
+  if (clock24 !== undefined) return clock24;
+  const key = `hours.${navigator.language}`;
+  const ask = (): string =>
+    new Intl.DateTimeFormat(navigator.language, { hour: 'numeric' }).resolvedOptions().hour12 ? '12' : '24';
+  try {
+    const hours = localStorage.getItem(key) ?? ask();
+    localStorage.setItem(key, hours);
+    clock24 = hours !== '12';
+  } catch {
+    clock24 = ask() === '24';
+  }
   return clock24;
 }
 

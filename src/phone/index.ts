@@ -79,15 +79,15 @@ for (const type of ['pointerup', 'click', 'keydown'])
   window.addEventListener(type, onGesture, { capture: true });
 for (const type of ['storage', 'visibilitychange', 'pageshow']) window.addEventListener(type, tell);
 
-// None of this is needed to draw the first screen.
-setTimeout(() => {
+/** None of this is needed to draw the first screen. */
+function settleIn(): void {
   ringer.unlock();
   void navigator.storage?.persisted().then(
     (answer) => (persisted = answer),
     () => {},
   );
   if (!__DEV__) navigator.serviceWorker?.register(siteFile('sw.js')).catch(() => {});
-}, SECOND);
+}
 
 export const phone: Phone = {
   abilities: { rampUp: true, vibration: canVibrate, minVolume: false, ringsWhenClosed: false },
@@ -106,6 +106,7 @@ export const phone: Phone = {
   },
 
   subscribe(listener: () => void): () => void {
+    if (listeners.size === 0) requestAnimationFrame(() => setTimeout(settleIn, SECOND / 2));
     listeners.add(listener);
     return () => listeners.delete(listener);
   },

@@ -154,11 +154,13 @@ export class Store {
       ...first?.state,
       barcodes: stored?.state.barcodes ?? stored?.scraps.barcodes ?? [],
     };
+    // Whatever else was lost, someone with a plan has been welcomed.
+    const noticeAccepted = state.noticeAccepted || state.plan !== null;
     const ledger = first?.ledger ?? second?.ledger ?? this.journal.rebuild();
     this.head = {
       ...this.head,
       revision: first?.revision ?? 0,
-      state,
+      state: { ...state, noticeAccepted },
       ledger,
       damaged: first?.damaged ?? false,
     };

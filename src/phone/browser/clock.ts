@@ -1,23 +1,15 @@
-import { SECOND, type Instant, type Zone } from '@/domain/time';
+import { SECOND, type Instant } from '@/domain/time';
 import type { PlayerState, Reading } from '../player';
+import { zoneWith } from './zone';
 
 const TOLERANCE = 2 * SECOND;
 
-let known: { readonly offset: number; readonly zone: Zone } | undefined;
-
-function presentZone(): Zone {
-  const offset = new Date().getTimezoneOffset();
-  if (known?.offset !== offset) {
-    const id = Intl.DateTimeFormat().resolvedOptions().timeZone;
-    known = { offset, zone: { id, offsetAt: (instant) => -new Date(instant).getTimezoneOffset() || 0 } };
-  }
-  return known.zone;
-}
+const offsetAt = (instant: Instant): number => -new Date(instant).getTimezoneOffset() || 0;
 
 /** A browser has no uptime that runs through sleep, so time is taken at the clock's word. */
 export function wallReading(): Reading {
   const now = Date.now() as Instant;
-  return { now, zone: presentZone(), bootId: 'browser', uptimeMs: now };
+  return { now, zone: zoneWith(offsetAt), bootId: 'browser', uptimeMs: now };
 }
 
 let last: { readonly now: number; readonly ticks: number; readonly bootedAt: number } | undefined;
