@@ -34,6 +34,7 @@ jobs:
         with:
           environment-name: native
           create-args: -c conda-forge kotlin=2.3.20 ktlint actionlint
+      - run: sudo apt-get update && sudo apt-get install -y libgoogle-gson-java
       - run: npm run test:native
 
   android:

@@ -2,7 +2,7 @@ import type { SoundSettings } from './settings';
 import { SECOND } from './time';
 
 /** Where the gradual volume starts, and where the sound rests while the sleeper works on the task. */
-export const SOFT_GAIN = 0.3;
+const SOFT_GAIN = 0.3;
 export const RAMP_MS = 30 * SECOND;
 export const VIBRATE_FIRST_MS = 60 * SECOND;
 

@@ -3,8 +3,8 @@ import { RING_LIMIT, type Cue, type Morning } from './schedule';
 import type { Settings } from './settings';
 import { later, MINUTE, type Instant } from './time';
 
-export const PROMPT_LENGTH = 2 * MINUTE;
-export const RE_RING_LENGTH = 5 * MINUTE;
+const PROMPT_LENGTH = 2 * MINUTE;
+const RE_RING_LENGTH = 5 * MINUTE;
 export const RE_RINGS = 3;
 
 export const FALLBACKS = ['noCamera', 'cannotScan'] as const;

@@ -4,7 +4,7 @@ import { minuteOfDay, type LocalDate, type MinuteOfDay, type Weekday } from './t
 
 export const STEP_MIN = 15;
 export const SHIFT_RANGE: Range = { min: STEP_MIN, max: 360 };
-export const SLEEP_RANGE: Range = { min: 240, max: 720 };
+const SLEEP_RANGE: Range = { min: 240, max: 720 };
 export const SUCCESSES_RANGE: Range = { min: 1, max: 5 };
 export const LIE_IN_RANGE: Range = { min: 15, max: 120 };
 export const REMINDER_LEADS = [15, 30, 45, 60] as const;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { codeOf } from './barcode';
 import { heldMs, lifted, pressed } from './hold';
 import { newProblem } from './math-problem';

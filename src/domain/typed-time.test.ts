@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { isoTime } from './time';
 import { parseTime, readPlanTimes } from './typed-time';
 

@@ -35,7 +35,7 @@ export interface Snapshot extends Moment {
 /** A schedule goes stale only if something rings between reading and arming. */
 const STALE_RETRIES = 3;
 
-export function scheduleOf(state: State, texts: ScheduleTexts, memo: string): Schedule {
+function scheduleOf(state: State, texts: ScheduleTexts, memo: string): Schedule {
   const { soundId, vibrate, rampUp, vibrateFirst, minVolumePct } = state.settings;
   return {
     readUpTo: state.lastEvent,

@@ -7,10 +7,11 @@ import { act, engine } from '@/engine/app';
 import { phone } from '@/phone';
 import { planInput } from '../../tools/simulate/test-life';
 
-jest.mock('@/phone', () => require('../../tools/testing/screen-phone'));
+jest.mock('@/phone', () => jest.requireActual('../../tools/testing/screen-phone'));
 jest.mock('./lazy', () => ({
   loadScreens: async () => {},
-  lazy: (name) => (props) => require('react').createElement(require('./lazy/screens')[name], props),
+  lazy: (name) => (props) =>
+    jest.requireActual('react').createElement(jest.requireActual('./lazy/screens')[name], props),
 }));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-camera', () => ({

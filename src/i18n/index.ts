@@ -14,7 +14,7 @@ const languageOf = (tag: string): string => tag.split('-')[0] ?? tag;
 /** The first of the device's locales that the app speaks, such as de-AT. */
 export const locale =
   preferredLocales().find((tag) => ['en', ...Object.keys(TRANSLATIONS)].includes(languageOf(tag))) ?? 'en';
-export const language = languageOf(locale);
+const language = languageOf(locale);
 export const rightToLeft = language === 'ar';
 
 const i18next = createInstance({

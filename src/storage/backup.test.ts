@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Life } from '../../tools/simulate/life';
 import { MemoryDisk } from '../../tools/simulate/memory-disk';
 import { SimulatedPhone } from '../../tools/simulate/simulated-phone';

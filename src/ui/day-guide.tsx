@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { dayGuide } from '@/domain/everyday';
 import type { MinuteOfDay } from '@/domain/time';
 import { t } from '@/i18n';
@@ -8,7 +8,7 @@ import { Icon } from './icon';
 import { Section } from './section';
 import { Text } from './text';
 
-export function DayGuide({ bedMin }: { readonly bedMin: MinuteOfDay }): ReactNode {
+export const DayGuide = memo(function DayGuide({ bedMin }: { readonly bedMin: MinuteOfDay }): ReactNode {
   const { lastCaffeine, dimLights } = dayGuide(bedMin);
   const habits = [
     { icon: 'sun', what: t('guide.daylight'), when: t('guide.afterWaking') },
@@ -30,4 +30,4 @@ export function DayGuide({ bedMin }: { readonly bedMin: MinuteOfDay }): ReactNod
       ))}
     </Section>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { rightToLeft } from '@/i18n';
 import { useTheme, type Colour } from './theme';
@@ -52,7 +52,7 @@ interface Props {
   readonly points?: number;
 }
 
-export function Icon({ name, colour = 'text', points = 22 }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, colour = 'text', points = 22 }: Props): ReactNode {
   const mirrored = rightToLeft && MIRRORED.includes(name);
   return (
     <Svg width={points} height={points} viewBox="0 0 24 24" aria-hidden style={{ flexShrink: 0 }}>
@@ -67,4 +67,4 @@ export function Icon({ name, colour = 'text', points = 22 }: Props): ReactNode {
       />
     </Svg>
   );
-}
+});

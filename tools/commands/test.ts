@@ -4,7 +4,7 @@ main(() => {
   run('eslint . --max-warnings 0');
   run('prettier --check . --log-level warn');
   run('tsc --noEmit');
-  run('knip');
+  run('knip --no-config-hints');
   run('jest');
   run('tsx tools/commands/build-web.ts --if-stale');
   run('playwright test');

@@ -75,7 +75,13 @@ test('every component in the manifest exists, is private, and works before the f
   for (const name of all(kotlin, /R\.drawable\.(\w+)/g))
     expect(existsSync(`${MODULE}/src/main/res/drawable/${name}.xml`)).toBe(true);
   expect(
-    existsSync(join(MODULE, all(read(MODULE, 'build.gradle'), /assets\.srcDir '(.*)'/g)[0], 'chimes.wav')),
+    existsSync(
+      join(
+        MODULE,
+        all(read(MODULE, 'build.gradle'), /assets\.srcDirs \+= files\('(.*)'\)/g)[0],
+        'chimes.wav',
+      ),
+    ),
   ).toBe(true);
 });
 

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { gainAt } from '@/domain/loudness';
 import { nextMorning, nextReminder } from '@/domain/upcoming';
 import * as player from '@/phone/player';

@@ -22,7 +22,7 @@ export function planInput(bed: string, wake: string, goal: string, rest: Partial
 }
 
 /** A disk that can be made to refuse every write. */
-export class FillableDisk extends MemoryDisk {
+class FillableDisk extends MemoryDisk {
   full = false;
   bytesWritten = 0;
 

@@ -1,5 +1,5 @@
 // Random lives, as lists of steps that still make sense when some are taken away, so that a failure can be shrunk.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import type { Action } from '@/domain/actions';
 import { minuteOfDay, WEEKDAYS } from '@/domain/time';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { live } from './live';
 import { ALL_ZONES, lives, type LifeCase } from './lives';
 

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { t } from '@/i18n';
 import { Line } from '@/ui/box';
@@ -13,7 +13,7 @@ const DESTINATIONS = [
   ['/settings', 'sliders', 'settings.title'],
 ] as const;
 
-export function Destinations(): ReactNode {
+export const Destinations = memo(function Destinations(): ReactNode {
   return (
     <Line gap="xs" wrap role="navigation">
       {DESTINATIONS.map(([path, icon, label]) => (
@@ -26,7 +26,7 @@ export function Destinations(): ReactNode {
       ))}
     </Line>
   );
-}
+});
 
 const styles = StyleSheet.create({
   destination: { flexGrow: 1, minWidth: '30%', maxWidth: '100%', alignItems: 'center', gap: 2 },

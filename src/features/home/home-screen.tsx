@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { nextNight } from '@/domain/everyday';
 import { dawnOf, presentStep, totalSteps, type Plan } from '@/domain/plan';
 import { MINUTE } from '@/domain/time';
@@ -84,6 +84,8 @@ interface Props {
 export function HomeScreen({ notices, rows }: Props): ReactNode {
   const app = useApp();
   const { plan } = app.state;
+  // The times come first; what lies below them follows a frame later.
+  const complete = useDeferredValue(true, false);
   const edit = (): void => router.push('/plan/edit');
   if (plan === null) {
     return (
@@ -113,8 +115,8 @@ export function HomeScreen({ notices, rows }: Props): ReactNode {
       {plan.completed && app.state.open === null && (
         <Button kind="quiet" label={t('home.newGoal')} onPress={edit} />
       )}
-      {plan.pause === null && <DayGuide bedMin={night?.bed.minute ?? presentStep(plan).bedMin} />}
-      <Section>{rows}</Section>
+      {complete && plan.pause === null && <DayGuide bedMin={night?.bed.minute ?? presentStep(plan).bedMin} />}
+      {complete && <Section>{rows}</Section>}
     </SkyScreen>
   );
 }
