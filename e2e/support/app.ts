@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { storageOf } from '../../tools/simulate/browser-storage';
 import { TestLife } from '../../tools/simulate/test-life';

@@ -46,7 +46,7 @@ export class Witness {
     );
     hold('no morning rings twice', twin === undefined, () => [twin, morning]);
     // A schedule that could not be replaced may ring a morning that the sleeper has since called off.
-    if (this.inStep) this.opened = [...this.opened.slice(-3), morning];
+    if (this.inStep && rang) this.opened = [...this.opened.slice(-3), morning];
     const wall = (((morning.target / 60_000 + phone.zone.offsetAt(morning.target)) % 1440) + 1440) % 1440;
     const gap =
       phone.zone.offsetAt(morning.target) -
