@@ -1,5 +1,6 @@
 import { useId, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { rightToLeft } from '@/i18n';
 import { Column } from './box';
 import { fontSize, Text } from './text';
 import { size, space, useTheme } from './theme';
@@ -67,6 +68,6 @@ export function TextField({ label, echo, error, ...input }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   box: { minHeight: size.button, borderRadius: size.radius, borderWidth: 1, paddingHorizontal: space.l },
-  input: { fontSize: fontSize(19) },
+  input: { fontSize: fontSize(19), textAlign: rightToLeft ? 'right' : 'left' },
   notes: { minHeight: 20 },
 });

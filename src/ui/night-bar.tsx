@@ -2,7 +2,7 @@ import { useId, type ReactNode } from 'react';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { shiftOf, sleepOf, type PlanInput } from '@/domain/plan';
 import { rightToLeft } from '@/i18n';
-import { useTheme } from './theme';
+import { SUN, useTheme } from './theme';
 
 const HEIGHT = 10;
 
@@ -18,7 +18,7 @@ export function NightBar({ plan, shiftMin, faint }: Props): ReactNode {
   const theme = useTheme();
   const id = `night${useId().replace(/\W/g, '')}`;
   const percent = (minutes: number): string => `${(100 * minutes) / (shiftOf(plan) + sleepOf(plan))}%`;
-  const ends = rightToLeft ? [theme.dawn, theme.night] : [theme.night, theme.dawn];
+  const ends = rightToLeft ? [SUN, theme.night] : [theme.night, SUN];
   const bar = { height: HEIGHT, rx: HEIGHT / 2 };
   return (
     <Svg width="100%" height={HEIGHT} aria-hidden>

@@ -16,9 +16,19 @@ function type(points: number, line: number, fontWeight: TextStyle['fontWeight'])
   };
 }
 
+const TITLE_GROWTH = 1.3;
+
 const variants = StyleSheet.create({
   figure: type(30, 36, '300'),
-  title: type(28, 34, '600'),
+  // Already large, so it grows less: at twice the size, single words would not fit a small screen.
+  title:
+    Platform.OS === 'web'
+      ? ({
+          fontSize: `min(1.75rem, ${28 * TITLE_GROWTH}px)`,
+          lineHeight: '1.22',
+          fontWeight: '600',
+        } as unknown as TextStyle)
+      : type(28, 34, '600'),
   heading: type(19, 26, '600'),
   strong: type(16, 23, '600'),
   body: type(16, 23, '400'),
@@ -54,6 +64,7 @@ export function Text({
   const direction = Platform.OS === 'web' && { dir: document.documentElement.dir };
   return (
     <NativeText
+      maxFontSizeMultiplier={variant === 'title' ? TITLE_GROWTH : undefined}
       {...heading}
       {...direction}
       {...rest}

@@ -110,7 +110,12 @@ export class Witness {
   onScreen(app: Snapshot, durable: boolean): void {
     const { plan, open } = app.state;
     const results = app.history.all();
-    for (const morning of [results.at(-1), open?.morning]) if (morning) this.seen.add(morning.target);
+    for (const morning of [
+      results.at(-1),
+      open?.morning,
+      app.next && app.next.target - app.now <= HOUR ? app.next : null,
+    ])
+      if (morning) this.seen.add(morning.target);
     const keys = new Set(results.map(keyOf));
     const lost = this.results.find(
       (result) =>
