@@ -58,6 +58,12 @@ function clockChanged(state: State, now: Instant, shiftMs: number): Decision {
   };
 }
 
+/** The phone lost its record of a morning, and with it the change of clock that left the morning in the future. */
+export function broughtToPresent(state: State, now: Instant): Decision {
+  const start = state.open && cuesOf(state.open, state.settings)[0];
+  return start && start.at > now ? clockChanged(state, now, now - start.at) : { state };
+}
+
 function withoutPast(plan: Plan, date: LocalDate): Plan {
   // Two days of slack, for a flight west over the date line.
   const oldest = addDays(date, -2);

@@ -115,3 +115,13 @@ test('a change of zone or clock that was never announced does not swallow the al
     expect(presentCue(play(phone.state, changed).state)?.kind).toBe('ring');
   }
 });
+
+test('a ring still ends within the hour if the phone forgets both it and a change of clock', () => {
+  const life = new TestLife();
+  const old = life.phone.state;
+  life.at('2027-02-02T09:46');
+  life.powerOff();
+  Object.assign(life.phone, { state: old, aheadMs: -3 * 3_600_000 });
+  expect(life.app.phase.kind).toBe('ringing');
+  expect(life.at('2027-02-02T10:46').phone.sounding).toBe(false);
+});

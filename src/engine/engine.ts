@@ -1,6 +1,6 @@
 // The one loop: read what the phone recorded → decide → save → hand the phone the whole schedule → draw.
 import { decide, type Action } from '@/domain/actions';
-import { catchUp } from '@/domain/catch-up';
+import { broughtToPresent, catchUp } from '@/domain/catch-up';
 import type { History } from '@/domain/figures';
 import { openCuesOf, phaseOf, type Phase } from '@/domain/phase';
 import { routineOf } from '@/domain/plan';
@@ -112,6 +112,7 @@ export class Engine {
     const report = this.alarms.read();
     this.store.load(report.schedule);
     this.store.change(catchUp(this.store.state, report.events, report));
+    if (!report.schedule?.open) this.store.change(broughtToPresent(this.store.state, report.now));
     return report;
   }
 

@@ -89,6 +89,8 @@ export class Witness {
     this.shown = null;
     this.inStep = false;
     this.owed.clear();
+    // Any change of clock that it had seen is found again only by the app.
+    this.onClockBack(this.phone.reading().now);
   }
 
   onAction(action: Action, stalled: boolean): void {
