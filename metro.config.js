@@ -15,15 +15,17 @@ const TRIMS = [
     /expo-router.build.(index|exports)\.js$/,
     /^\.\/(color|primitives|layouts\/(Tabs|createBaseTabProps|experimental-stack))$/,
   ],
+  // The app has its own error screen, and the toasts are for development.
+  [/expo-router.build.exports\.js$/, /views\/ErrorBoundary$/],
+  [/expo-router.build.views.Toast\.js$/, /bottom-tabs$/],
 ];
 
 /** @type {Trim[]} */
 const BROWSER_TRIMS = [
   ...TRIMS,
-  // A browser uses Slot, and the app's own error screen. The toasts are for development.
-  [/expo-router.build.(index|exports)\.js$/, /stack|views\/ErrorBoundary/i],
+  // A browser uses Slot.
+  [/expo-router.build.(index|exports)\.js$/, /stack/i],
   [/expo-router.build.views.Navigator\.js$/, /StackClient$/, '../layouts/stack-router'],
-  [/expo-router.build.views.Toast\.js$/, /bottom-tabs$/],
   // Pitch correction.
   [/audio-api.*AudioBufferSourceNode\.web\.\w+$/, /^\.\/custom/],
   [/audio-api.*api\.web\.\w+$/, /\/custom|\/Audio(\/|$)/],
