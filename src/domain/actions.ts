@@ -1,6 +1,7 @@
-import { confirm, fallBack, finishTask, giveUp, snooze } from './morning-actions';
+import { isSameCode } from './barcode';
+import { confirm, fallBack, finishTask, giveUp, owesTask, snooze } from './morning-actions';
 import type { Fallback } from './open-morning';
-import { phaseOf, TEST_DELAY } from './phase';
+import { TEST_DELAY } from './phase';
 import type { Plan, PlanInput } from './plan';
 import { changePlan, savePlan, type PlanAction } from './plan-actions';
 import type { Result } from './result';
@@ -47,7 +48,7 @@ function withBarcode(state: State, code: Omit<SavedBarcode, 'id'>): State | null
     fits(code.label, BARCODE_LIMITS.labelLength) &&
     fits(code.value, BARCODE_LIMITS.valueLength) &&
     barcodes.length < BARCODE_LIMITS.count &&
-    !barcodes.some(({ value, format }) => value === code.value && format === code.format);
+    !barcodes.some((saved) => isSameCode(saved, code));
   if (!allowed) return null;
   const id = String(Math.max(0, ...barcodes.map((saved) => Number(saved.id) || 0)) + 1);
   // The first code is chosen at once, so that switching to the barcode task just works.
@@ -133,11 +134,9 @@ export function decide(state: State, action: Action, moment: Moment): Decision |
       return { state: { ...state, zoneNotice: null } };
     case 'restore':
       return state.open === null ? restored(state, action.belongings, now) : null;
-    case 'deletePlan': {
-      const { kind } = phaseOf(state, now);
-      if (state.plan === null || kind === 'ringing' || kind === 'snoozed') return null;
+    case 'deletePlan':
+      if (state.plan === null || owesTask(state, now)) return null;
       return { state: afresh(state), log: [{ kind: 'replace', results: [] }] };
-    }
     default: {
       const changed = state.open === null ? whileIdle(state, action, moment) : null;
       return changed && { state: changed };

@@ -1,7 +1,7 @@
 // What the phone's events and the passing of time do to the state.
 import { holdsAfterClockWentBack } from './holds';
-import { finished, LONGEST_NIGHT, opened, unanswered } from './morning';
-import { cuesOf, gradeOf } from './open-morning';
+import { graded, LONGEST_NIGHT, opened, unanswered } from './morning';
+import { cuesOf } from './open-morning';
 import { phaseOf, TEST_LENGTH } from './phase';
 import type { Plan } from './plan';
 import type { LogChange } from './result';
@@ -30,10 +30,7 @@ function isWanted(
 
 /** Only a jump of the clock can bring a target into an open morning, and that is not the sleeper's fault. */
 function madeRoom(state: State, at: Instant): Decision {
-  const stage = state.open?.stage;
-  return stage?.kind === 'confirming'
-    ? finished(state, at, gradeOf(stage.rangMs, stage.doneMs))
-    : unanswered(state, at);
+  return graded(state, at) ?? unanswered(state, at);
 }
 
 function clockChanged(state: State, now: Instant, shiftMs: number): Decision {

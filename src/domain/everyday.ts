@@ -1,6 +1,6 @@
 // What Home has to say about the coming night, and when.
 import type { History } from './figures';
-import { routineOf, sleepOf, type Plan } from './plan';
+import { presentStep, routineOf, sleepOf, type Plan } from './plan';
 import type { Morning } from './schedule';
 import { nextAlarm, type State } from './state';
 import {
@@ -36,6 +36,11 @@ export function nextNight(state: State, moment: Moment): Night | null {
   if (state.plan === null || morning === null) return null;
   const bed = wallTime(morning.date, morning.wakeMin - sleepOf(state.plan));
   return { morning, bed, bedAt: instantOf(bed, moment.zone) };
+}
+
+/** The step's own bedtime when no alarm is to come. */
+export function nextBedMin(plan: Plan, next: Morning | null): MinuteOfDay {
+  return next === null ? presentStep(plan).bedMin : minuteOfDay(next.wakeMin - sleepOf(plan));
 }
 
 export interface DayGuide {

@@ -1,11 +1,11 @@
 // What the sleeper can do with a morning. Each gives null when the rules do not allow it.
-import { finished, opened, unanswered, type Opened } from './morning';
-import { gradeOf, type Fallback } from './open-morning';
+import { graded, opened, unanswered, type Opened } from './morning';
+import type { Fallback } from './open-morning';
 import { alreadyUpMorning, phaseOf } from './phase';
 import type { Decision, State } from './state';
 import type { Instant, Moment } from './time';
 
-function owesTask(state: State, now: Instant): state is Opened {
+export function owesTask(state: State, now: Instant): state is Opened {
   const { kind } = phaseOf(state, now);
   return kind === 'ringing' || kind === 'snoozed';
 }
@@ -33,11 +33,6 @@ function withTaskDone(state: State, moment: Moment): Opened | null {
   const reRingsUsed = phase.kind === 'ringing' ? phase.reRing : 0;
   const stage = { kind: 'confirming', rangMs: open.stage.rangMs, doneMs, waitMs, reRingsUsed } as const;
   return { ...state, open: { ...open, stage } };
-}
-
-function graded(state: State, now: Instant): Decision | null {
-  const stage = state.open?.stage;
-  return stage?.kind === 'confirming' ? finished(state, now, gradeOf(stage.rangMs, stage.doneMs)) : null;
 }
 
 export function finishTask(state: State, moment: Moment): Decision | null {

@@ -1,6 +1,6 @@
 // How a morning opens and how it becomes a result.
 import { withHold, withMissed } from './holds';
-import type { OpenMorning, Stage } from './open-morning';
+import { gradeOf, type OpenMorning, type Stage } from './open-morning';
 import { afterSuccess, sleepOf } from './plan';
 import type { Outcome, Result } from './result';
 import type { Morning } from './schedule';
@@ -26,7 +26,7 @@ export function opened(state: State, morning: Morning, stage: Stage): Opened {
 }
 
 /** `facts` overrides what the stage says. */
-export function finished(state: State, at: Instant, outcome: Outcome, facts: Partial<Result> = {}): Decision {
+function finished(state: State, at: Instant, outcome: Outcome, facts: Partial<Result> = {}): Decision {
   if (state.open === null || state.plan === null) return { state: { ...state, open: null } };
   const { morning, stage, snoozes, inBedMin } = state.open;
   const result: Result = {
@@ -55,4 +55,10 @@ export function finished(state: State, at: Instant, outcome: Outcome, facts: Par
 
 export function unanswered(state: State, at: Instant, facts: Partial<Result> = {}): Decision {
   return finished(state, at, state.open?.stage.kind === 'confirming' ? 'confirm_failed' : 'missed', facts);
+}
+
+/** Null until the task has been done. */
+export function graded(state: State, at: Instant): Decision | null {
+  const stage = state.open?.stage;
+  return stage?.kind === 'confirming' ? finished(state, at, gradeOf(stage.rangMs, stage.doneMs)) : null;
 }

@@ -101,3 +101,7 @@ export function timeError(text: string, sample: MinuteOfDay): string {
     ? t('time.missing', { example })
     : t('time.unreadable', { text: text.trim().slice(0, 20), example });
 }
+
+export function formatPause(until: LocalDate | null): string {
+  return until === null ? t('home.paused') : t('home.pausedUntil', { date: formatDate(until) });
+}

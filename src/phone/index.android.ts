@@ -1,9 +1,9 @@
 // Kotlin plays the schedule: see modules/sleep-alarm.
 import { requireNativeModule } from 'expo';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import type { Schedule } from '@/domain/schedule';
 import type { SoundId } from '@/domain/settings';
+import { keepAwake } from './keep-awake';
 import type { CheckId, Phone, Report } from './phone';
 
 interface SleepAlarmModule {
@@ -54,7 +54,5 @@ export const phone: Phone = {
   soften: (ms: number): void => native.soften(ms),
   preview: (sound: SoundId | null): void => native.preview(sound),
   giveUp: (): void => native.giveUp(),
-  // It fails only when there is no activity to keep awake.
-  keepAwake: (on: boolean): void =>
-    void (on ? activateKeepAwakeAsync() : deactivateKeepAwake()).catch(() => {}),
+  keepAwake,
 };

@@ -1,6 +1,5 @@
 // AlarmKit rings while the app is closed, and the TypeScript player keeps the record: see ./ios.
 import { requireNativeModule } from 'expo';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, Linking } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 import type { Schedule } from '@/domain/schedule';
@@ -9,6 +8,7 @@ import { IosAlarms } from './ios/ios-alarms';
 import { Notices } from './ios/notices';
 import { Ringer } from './ios/ringer';
 import type { SystemAlarms } from './ios/system';
+import { keepAwake } from './keep-awake';
 import type { CheckId, Phone, Report } from './phone';
 
 const system = requireNativeModule<SystemAlarms>('SystemAlarms');
@@ -50,5 +50,5 @@ export const phone: Phone = {
   soften: (ms: number): void => ringer.soften(ms),
   preview: (sound: SoundId | null): void => ringer.preview(sound),
   giveUp: (): void => alarms.giveUp(),
-  keepAwake: (on: boolean): void => void (on ? activateKeepAwakeAsync() : deactivateKeepAwake()),
+  keepAwake,
 };

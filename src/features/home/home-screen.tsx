@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useDeferredValue, type ReactNode } from 'react';
-import { nextNight } from '@/domain/everyday';
+import { nextBedMin } from '@/domain/everyday';
 import { dawnOf, presentStep, totalSteps, type Plan } from '@/domain/plan';
 import { MINUTE } from '@/domain/time';
 import { act, useApp } from '@/engine/app';
 import type { Snapshot } from '@/engine/engine';
 import { t } from '@/i18n';
-import { formatDate, formatDuration, formatInstant, formatTime } from '@/i18n/format';
+import { formatDuration, formatInstant, formatPause, formatTime } from '@/i18n/format';
 import { layout, Line } from '@/ui/box';
 import { Button } from '@/ui/button';
 import { DayGuide } from '@/ui/day-guide';
@@ -20,11 +20,7 @@ import { Text } from '@/ui/text';
 import { Destinations } from './destinations';
 
 function alarmStatus({ next, now, alarmSet, checks, health }: Snapshot, plan: Plan): string {
-  if (plan.pause !== null) {
-    return plan.pause.until === null
-      ? t('home.paused')
-      : t('home.pausedUntil', { date: formatDate(plan.pause.until) });
-  }
+  if (plan.pause !== null) return formatPause(plan.pause.until);
   if (next === null) return t('home.notSet');
   const duration = formatDuration(Math.ceil((next.target - now) / MINUTE));
   if (!alarmSet) {
@@ -97,7 +93,6 @@ export function HomeScreen({ notices, rows }: Props): ReactNode {
       </SkyScreen>
     );
   }
-  const night = nextNight(app.state, app);
   return (
     <SkyScreen dawn={dawnOf(plan)} hero={<Hero plan={plan} />} footer={<Destinations />}>
       <Confirmation />
@@ -115,7 +110,7 @@ export function HomeScreen({ notices, rows }: Props): ReactNode {
       {plan.completed && app.state.open === null && (
         <Button kind="quiet" label={t('home.newGoal')} onPress={edit} />
       )}
-      {complete && plan.pause === null && <DayGuide bedMin={night?.bed.minute ?? presentStep(plan).bedMin} />}
+      {complete && plan.pause === null && <DayGuide bedMin={nextBedMin(plan, app.next)} />}
       {complete && <Section>{rows}</Section>}
     </SkyScreen>
   );

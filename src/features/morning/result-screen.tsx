@@ -1,8 +1,8 @@
 import { router, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
-import { nextNight } from '@/domain/everyday';
+import { nextBedMin } from '@/domain/everyday';
 import type { Tally } from '@/domain/figures';
-import { dawnOf, presentStep, shiftOf, totalSteps, type Plan } from '@/domain/plan';
+import { dawnOf, shiftOf, totalSteps, type Plan } from '@/domain/plan';
 import type { Unseen } from '@/domain/state';
 import { act, useApp } from '@/engine/app';
 import { t } from '@/i18n';
@@ -77,7 +77,7 @@ export function ResultScreen({ unseen, plan }: { readonly unseen: Unseen; readon
       <Section>
         <NightTimes plan={plan} points={40} />
       </Section>
-      <DayGuide bedMin={nextNight(app.state, app)?.bed.minute ?? presentStep(plan).bedMin} />
+      <DayGuide bedMin={nextBedMin(plan, app.next)} />
     </SkyScreen>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { sleepOf, stepAt } from '@/domain/plan';
 import { act, useApp } from '@/engine/app';
 import { t } from '@/i18n';
-import { formatDate, formatDuration, formatTime, formatWeekday } from '@/i18n/format';
+import { formatDuration, formatPause, formatTime, formatWeekday } from '@/i18n/format';
 import { layout, Line } from '@/ui/box';
 import { Button } from '@/ui/button';
 import { Toggle } from '@/ui/controls';
@@ -54,14 +54,7 @@ export function PlanScreen(): ReactNode {
         })}
       </Text>
       {disabled && <Notice text={t('common.locked')} />}
-      {pause && (
-        <Notice
-          icon="pause"
-          text={
-            pause.until === null ? t('home.paused') : t('home.pausedUntil', { date: formatDate(pause.until) })
-          }
-        />
-      )}
+      {pause && <Notice icon="pause" text={formatPause(pause.until)} />}
       <Staircase plan={plan} />
       <Section title={t('plan.pace')}>
         {!plan.completed && (

@@ -2,6 +2,7 @@
 import { formatTime } from '@/i18n/format';
 import type { Check } from '../phone';
 import { presentCue, type Played } from '../player';
+import { reminderBody } from '../reminder-body';
 
 export function notificationCheck(): Check {
   if (!('Notification' in window)) return { id: 'notifications', state: 'unknown' };
@@ -21,12 +22,7 @@ export function announce({ state, reminder, prompt }: Played, ringBegan: boolean
   const texts = state.schedule?.texts;
   if (texts === undefined) return;
   const send = (title: string, body: string): void => void notify(title, body).catch(() => {});
-  if (reminder !== null) {
-    const body = texts.reminderBody
-      .replace('{bed}', formatTime(reminder.bed.minute))
-      .replace('{wake}', formatTime(reminder.morning.wakeMin));
-    send(texts.reminderTitle, body);
-  }
+  if (reminder !== null) send(texts.reminderTitle, reminderBody(texts, reminder, formatTime));
   if (prompt) send(texts.promptTitle, texts.promptBody);
   if (ringBegan && document.hidden && presentCue(state)?.kind === 'ring')
     send(texts.ringTitle, texts.ringBody);

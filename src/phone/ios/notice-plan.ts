@@ -10,6 +10,7 @@ import {
   type Zone,
 } from '@/domain/time';
 import { reminderFor } from '@/domain/upcoming';
+import { reminderBody } from '../reminder-body';
 import { DATED_MORNINGS, split, type Outlook } from './outlook';
 
 export type NoticeTime =
@@ -48,9 +49,7 @@ export function planNotices(
   const reminder = (time: NoticeTime, morning: Morning): Notice => ({
     time,
     title: texts.reminderTitle,
-    body: texts.reminderBody
-      .replace('{bed}', formatTime(reminderFor(routine, morning, zone).bed.minute))
-      .replace('{wake}', formatTime(morning.wakeMin)),
+    body: reminderBody(texts, reminderFor(routine, morning, zone), formatTime),
   });
   const { weekly, dated } = split(outlook, -routine.sleepMin - routine.reminderLeadMin, dueAt);
   return [

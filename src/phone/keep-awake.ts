@@ -1,0 +1,6 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+
+/** For both phones. It fails only when Android has no activity to keep awake. */
+export function keepAwake(on: boolean): void {
+  (on ? activateKeepAwakeAsync() : deactivateKeepAwake()).catch(() => {});
+}

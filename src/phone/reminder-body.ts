@@ -1,0 +1,13 @@
+import type { ScheduleTexts } from '@/domain/schedule';
+import type { MinuteOfDay } from '@/domain/time';
+import type { Reminder } from '@/domain/upcoming';
+
+export function reminderBody(
+  texts: ScheduleTexts,
+  { bed, morning }: Reminder,
+  formatTime: (minute: MinuteOfDay) => string,
+): string {
+  return texts.reminderBody
+    .replace('{bed}', formatTime(bed.minute))
+    .replace('{wake}', formatTime(morning.wakeMin));
+}
