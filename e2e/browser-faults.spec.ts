@@ -77,6 +77,10 @@ test('two tabs give one ring and one result, and the other takes over if one clo
     return open.filter((_, index) => levels[index] > 0);
   };
   await app.at('2027-02-02T09:45');
+  // The last tab to notice a ring takes the sound, so the tap must come after all of them have.
+  for (const tab of [app, ...others]) await tab.sees('Good morning');
+  await expect.poll(async () => (await sounding()).length).toBe(1);
+  await expect.poll(() => page.evaluate(async () => (await navigator.locks.query()).pending.length)).toBe(2);
   await others[1].text('Good morning').click();
   await expect.poll(async () => (await sounding()).map((each) => context.pages().indexOf(each))).toEqual([2]);
   await others[1].page.close();
